@@ -13,14 +13,22 @@ export function parseAlternatives(answer: string): string[][] {
   return answer.split(GROUP_PATTERN).map((part, index) => (index % 2 ? part.split('|') : [part]));
 }
 
+/** Returns every text made of one choice from each part. */
+export function combineChoices(parts: string[][]): string[] {
+  let expansions = [''];
+  for (const choices of parts) {
+    const prefixes = expansions;
+    expansions = [];
+    for (const prefix of prefixes) {
+      for (const choice of choices) expansions.push(prefix + choice);
+    }
+  }
+  return expansions.map(collapseSpaces);
+}
+
 /** Expands every `{a|b}` group. The first expansion takes the first choice of each group. */
 export function expandAlternatives(answer: string): string[] {
-  return parseAlternatives(answer)
-    .reduce(
-      (prefixes, choices) => prefixes.flatMap((prefix) => choices.map((choice) => prefix + choice)),
-      ['']
-    )
-    .map(collapseSpaces);
+  return combineChoices(parseAlternatives(answer));
 }
 
 export function getDisplayAnswer(answer: string): string {

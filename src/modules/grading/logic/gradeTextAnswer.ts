@@ -1,6 +1,11 @@
 import type { Language } from '@/modules/course/data/schema';
 
-import { findNearestAnswer } from './nearestAnswer';
+import { alignWords, tokenizeText } from './alignWords';
+import { diagnoseAnswer } from './diagnoseAnswer';
+import { getCircumflexNote, getSpellingHint } from './hints';
+import { markAnswer } from './markAnswer';
+import { findNearestAnswer, MAX_COMPARED_LENGTH } from './nearestAnswer';
+import { unifyEncoding } from './normalize';
 import type { AnswerContext, Diagnosis, MarkedSegment } from './types';
 
 export interface TextAnswer {
@@ -19,11 +24,28 @@ export interface TextGrade {
   diagnosis?: Diagnosis;
 }
 
-export function gradeTextAnswer({ input, acceptedAnswers, language }: TextAnswer): TextGrade {
-  const nearest = findNearestAnswer(input, acceptedAnswers, language);
+export function gradeTextAnswer({
+  input,
+  acceptedAnswers,
+  language,
+  context = {},
+}: TextAnswer): TextGrade {
+  const { text, isMatch } = findNearestAnswer(input, acceptedAnswers, language);
+  const comparedInput = unifyEncoding(input).replace(/\s+/g, ' ').slice(0, MAX_COMPARED_LENGTH);
+  const actual = tokenizeText(comparedInput, language, true);
+  const expected = tokenizeText(text, language, false);
+  const isTurkish = language === 'tr';
+  if (isMatch || actual.length === 0) {
+    const hint = isMatch && isTurkish ? getCircumflexNote(actual, expected) : undefined;
+    return { isCorrect: isMatch, hint, correctAnswer: markAnswer(text, []) };
+  }
+
+  const differences = alignWords(actual, expected);
+  const diagnosis = diagnoseAnswer({ actual, expected, differences, language, context });
   return {
-    isCorrect: nearest.isMatch,
-    hint: undefined,
-    correctAnswer: [{ text: nearest.text, isMarked: false }],
+    isCorrect: false,
+    hint: isTurkish ? getSpellingHint(differences) : undefined,
+    correctAnswer: markAnswer(text, differences),
+    diagnosis,
   };
 }

@@ -2,6 +2,9 @@ import type { Language } from '@/modules/course/data/schema';
 
 const APOSTROPHES = /[`\u00B4\u02B9\u02BB\u02BC\u2018\u2019\u201B\u2032\uFF07]/g;
 const INVISIBLE_CHARACTERS = /[\u00AD\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]|\uFE0F/g;
+/** Text of only these characters skips Unicode normalization, which dominates grading time. */
+const ASCII_TEXT = /^[ -~]*$/;
+const UNIFIED_TEXT = /^[ -_a-~çğıöşüÇĞİÖŞÜ]*$/;
 const COMBINING_MARKS = /[\u0300-\u036F]/g;
 
 /** Other encodings of Turkish letters and of the hyphen that survive NFKC, in lower case. */
@@ -32,6 +35,7 @@ export function capitalizeFirstLetter(text: string, language: Language): string 
 
 /** Maps ç, ğ, ı, İ, ö, ş, ü and other accented letters to their ASCII base letters. */
 export function stripDiacritics(text: string): string {
+  if (ASCII_TEXT.test(text)) return text;
   return text.normalize('NFD').replace(COMBINING_MARKS, '').replace(/ı/g, 'i');
 }
 
@@ -40,12 +44,18 @@ export function stripCircumflexes(text: string): string {
   return text.replace(/â/g, 'a').replace(/î/g, 'i').replace(/û/g, 'u');
 }
 
+export function removeApostrophes(text: string): string {
+  return text.replace(/'/g, '');
+}
+
+/** Gives text that reads the same one encoding, and keeps its case and punctuation. */
+export function unifyEncoding(text: string): string {
+  if (UNIFIED_TEXT.test(text)) return text;
+  return text.replace(APOSTROPHES, "'").replace(INVISIBLE_CHARACTERS, '').normalize('NFKC');
+}
+
 export function normalizeWords(text: string, language: Language): string[] {
-  const composed = text
-    .replace(APOSTROPHES, "'")
-    .replace(INVISIBLE_CHARACTERS, '')
-    .normalize('NFKC');
-  const folded = foldCase(composed, language).replace(
+  const folded = foldCase(unifyEncoding(text), language).replace(
     HOMOGLYPH_PATTERN,
     (homoglyph) => HOMOGLYPHS[homoglyph] ?? homoglyph
   );
