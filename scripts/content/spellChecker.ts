@@ -11,7 +11,7 @@ export type SpellChecker = (word: string) => boolean;
 const AS_IF_SUFFIX = /(m[ıu]ş)çasına$|(m[iü]ş)çesine$|([aıou][rz])casına$|([eiü][rz])cesine$/;
 
 /** The analyser reads its dictionaries from the working directory when it is constructed. */
-function createAnalyzer(rootDirectory: string): FsmMorphologicalAnalyzer {
+export function createAnalyzer(rootDirectory: string): FsmMorphologicalAnalyzer {
   const manifestPath = createRequire(path.join(rootDirectory, 'package.json')).resolve(
     'nlptoolkit-morphologicalanalysis/package.json'
   );
