@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface StepperProps {
+  /** What is counted, as in "new cards". */
+  noun: string;
+  value: number;
+  minimum: number;
+  maximum: number;
+  onChange: (value: number) => void;
+}
+
+export function Stepper({ noun, value, minimum, maximum, onChange }: StepperProps) {
+  return (
+    <View style={styles.stepper}>
+      <IconButton
+        icon="remove"
+        tone="green"
+        accessibilityLabel={`Fewer ${noun}`}
+        isDisabled={value <= minimum}
+        onPress={() => onChange(value - 1)}
+      />
+      <Text variant="heading" isCentered aria-live="polite" style={styles.value}>
+        {value}
+      </Text>
+      <IconButton
+        icon="add"
+        tone="green"
+        accessibilityLabel={`More ${noun}`}
+        isDisabled={value >= maximum}
+        onPress={() => onChange(value + 1)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { flexDirection: 'row', alignItems: 'center' },
+  value: { minWidth: 44 },
+});
