@@ -1,10 +1,12 @@
 /** Renders the app icons into assets/. Run from the project root: `npx tsx scripts/icons/generate.ts`. */
-import { existsSync, mkdirSync, readFileSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
+import { mkdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
 
 import { chromium } from '@playwright/test';
 
 import { createStarPath } from '@/lib/starPath';
+
+import { findChromium } from '../chromium';
 
 const OUTPUT_DIRECTORY = 'assets';
 const FONT_PATH = require.resolve('@expo-google-fonts/nunito/900Black/Nunito_900Black.ttf');
@@ -26,14 +28,6 @@ const ICON_SPECS: IconSpec[] = [
   { fileName: 'splash-icon.png', size: 1024, logoScale: 0.96, isOpaque: false },
   { fileName: 'notification-icon.png', size: 96, logoScale: 0.92, isOpaque: false },
 ];
-
-/** Returns CHROMIUM_PATH, else `chromium` on PATH, else undefined for Playwright's own build. */
-function findChromiumPath(): string | undefined {
-  const candidatePaths = (process.env.PATH ?? '')
-    .split(delimiter)
-    .map((directory) => join(directory, 'chromium'));
-  return process.env.CHROMIUM_PATH || candidatePaths.find((path) => existsSync(path));
-}
 
 /** Returns a page with the white star, whose letter is masked out to show the background. */
 function createIconHtml({ size, logoScale, isOpaque }: IconSpec, fontBase64: string): string {
@@ -58,7 +52,7 @@ function createIconHtml({ size, logoScale, isOpaque }: IconSpec, fontBase64: str
 async function generateIcons(): Promise<void> {
   const fontBase64 = readFileSync(FONT_PATH, 'base64');
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
-  const browser = await chromium.launch({ executablePath: findChromiumPath() });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   try {
     for (const spec of ICON_SPECS) {
       const page = await browser.newPage({ viewport: { width: spec.size, height: spec.size } });
