@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { CelebrationStar } from '@/components/CelebrationStar';
+import { GradientPanel } from '@/components/GradientPanel';
+import { Text } from '@/components/Text';
+
+import { LESSONS } from '../data/outline';
+
+export function CourseCompleteCard({ children }: { children?: ReactNode }) {
+  return (
+    <GradientPanel gradient="test" style={styles.card}>
+      <CelebrationStar icon="trophy" size={72} />
+      <Text role="heading" variant="title" color="white" isCentered>
+        Course complete
+      </Text>
+      <Text color="white" isCentered>
+        <Text variant="strong" color="gold" language="tr">
+          Tebrikler!
+        </Text>{' '}
+        All {LESSONS.length} lessons are done, from A1 to C2. Reviews and cards will keep them
+        fresh.
+      </Text>
+      {children}
+    </GradientPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 8, padding: 16, paddingTop: 28, borderRadius: 16 },
+});

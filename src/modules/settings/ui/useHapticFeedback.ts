@@ -1,0 +1,13 @@
+import { useAdapters } from '@/adapters/AdaptersContext';
+import { useAppData } from '@/state/store';
+
+import { getSettings } from '../logic/settings';
+
+/** Returns a function that plays the right or wrong pulse, unless haptics are off. */
+export function useHapticFeedback(): (isCorrect: boolean) => void {
+  const { haptics } = useAdapters();
+  const isEnabled = useAppData((data) => getSettings(data).haptics);
+  return (isCorrect) => {
+    if (isEnabled) void haptics.playFeedback(isCorrect ? 'success' : 'error');
+  };
+}

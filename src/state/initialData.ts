@@ -1,0 +1,17 @@
+import type { AppData } from './schema';
+
+export function createInitialData(deviceId: string): AppData {
+  return {
+    settings: {},
+    lessonResults: {},
+    reviewResults: {},
+    missedItems: {},
+    cards: {},
+    dayLogs: {},
+    achievements: {},
+    counters: {},
+    device: { deviceId, hasOnboarded: false, reminderOn: false },
+    runs: {},
+    placement: { attempt: null, recentTests: [] },
+  };
+}
