@@ -1,0 +1,112 @@
+import { shuffleItems, type RandomSource } from '@/lib/random';
+import { LEVELS, type Level } from '@/modules/course/data/levels';
+import { getExerciseUnitId, listLevelUnits, type UnitOutline } from '@/modules/course/data/outline';
+import type { Exercise } from '@/modules/course/data/schema';
+import {
+  isLevelFinished,
+  isUnitFinished,
+  type CourseProgress,
+} from '@/modules/course/logic/progress';
+
+import { isChoice, isTyped, listEligibleExercises } from './questionPool';
+import {
+  EARLIER_LEVEL_QUESTION_COUNT,
+  MAX_CHOICE_COUNT,
+  MIN_TYPED_COUNT,
+  TEST_LENGTH,
+} from './rules';
+
+const MAX_UNIT_SHARE = 1 / 3;
+
+interface DrawOptions {
+  level: Level;
+  progress: CourseProgress;
+  /** Questions of recent attempts, oldest first. */
+  recentIds: string[];
+  random: RandomSource;
+}
+
+interface Draw {
+  questions: Exercise[];
+  /** How recently each recent question was asked. Higher is more recent; absent is fresh. */
+  recency: Map<string, number>;
+  random: RandomSource;
+}
+
+function isWithinTypeLimits(questions: Exercise[]): boolean {
+  return (
+    questions.filter(isChoice).length <= MAX_CHOICE_COUNT &&
+    questions.filter((question) => !isTyped(question)).length <= TEST_LENGTH - MIN_TYPED_COUNT
+  );
+}
+
+/** Adds a question from `unit` if the limits allow one. A repeat is the last resort, oldest first. */
+function addQuestion(draw: Draw, unit: UnitOutline, isRepeatAllowed: boolean): boolean {
+  const exercises = listEligibleExercises(unit);
+  const drawnCount = draw.questions.filter(({ id }) => getExerciseUnitId(id) === unit.id).length;
+  if (drawnCount + 1 > exercises.length * MAX_UNIT_SHARE) return false;
+
+  const getRecency = (exercise: Exercise) => draw.recency.get(exercise.id) ?? -1;
+  const question = shuffleItems(exercises, draw.random)
+    .filter((exercise) => isRepeatAllowed || !draw.recency.has(exercise.id))
+    .sort((first, second) => getRecency(first) - getRecency(second))
+    .find(
+      (exercise) =>
+        !draw.questions.includes(exercise) && isWithinTypeLimits([...draw.questions, exercise])
+    );
+  if (question) draw.questions.push(question);
+  return question !== undefined;
+}
+
+/** Takes one question from each unit in turn, until the draw has `totalCount` or the units run out. */
+function addRoundRobin(
+  draw: Draw,
+  units: UnitOutline[],
+  totalCount: number,
+  isRepeatAllowed: boolean
+): void {
+  const queue = shuffleItems(units, draw.random);
+  for (let unit = queue.shift(); unit && draw.questions.length < totalCount; unit = queue.shift()) {
+    if (addQuestion(draw, unit, isRepeatAllowed)) queue.push(unit);
+  }
+}
+
+/** Fills the draw from unfinished units, then from finished ones, and only then with repeats. */
+function addQuestions(
+  draw: Draw,
+  units: UnitOutline[],
+  progress: CourseProgress,
+  totalCount: number
+): void {
+  addRoundRobin(
+    draw,
+    units.filter((unit) => !isUnitFinished(progress, unit)),
+    totalCount,
+    false
+  );
+  addRoundRobin(draw, units, totalCount, false);
+  addRoundRobin(draw, units, totalCount, true);
+}
+
+export function listUnfinishedEarlierLevels(progress: CourseProgress, level: Level): Level[] {
+  return LEVELS.slice(0, LEVELS.indexOf(level)).filter(
+    (earlierLevel) => !isLevelFinished(progress, earlierLevel)
+  );
+}
+
+/** Returns the ids of a skip test's questions, in lesson order. */
+export function drawSkipTest({ level, progress, recentIds, random }: DrawOptions): string[] {
+  const recency = new Map(recentIds.map((id, index) => [id, index]));
+  const draw: Draw = { questions: [], recency, random };
+  const levelUnits = listLevelUnits(level);
+  const earlierUnits = listUnfinishedEarlierLevels(progress, level).flatMap(listLevelUnits);
+  const earlierCount = earlierUnits.length > 0 ? EARLIER_LEVEL_QUESTION_COUNT : 0;
+
+  // Covering every unfinished unit outranks avoiding repeats.
+  for (const unit of shuffleItems(levelUnits, random)) {
+    if (!isUnitFinished(progress, unit)) addQuestion(draw, unit, true);
+  }
+  addQuestions(draw, levelUnits, progress, TEST_LENGTH - earlierCount);
+  addQuestions(draw, earlierUnits, progress, TEST_LENGTH);
+  return draw.questions.map((question) => question.id).sort();
+}

@@ -1,0 +1,135 @@
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Footer } from '@/components/Footer';
+import { GradientScrollArea } from '@/components/GradientScrollArea';
+import { Icon } from '@/components/Icon';
+import { ListGroup, ListRow } from '@/components/ListRow';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { formatCount } from '@/lib/format';
+import { getUnit } from '@/modules/course/data/outline';
+import {
+  findCurrentLevel,
+  getCourseProgress,
+  type CourseProgress,
+} from '@/modules/course/logic/progress';
+import { updateAppData, useAppData } from '@/state/store';
+
+import { ResultHeader } from './ResultHeader';
+import type { Attempt } from '../data/schema';
+import {
+  findOffer,
+  getVerdict,
+  listMissedQuestionIds,
+  listWeakUnits,
+  type Offer,
+} from '../logic/outcome';
+import { getOfferLabel } from '../logic/resultText';
+import { startProbe, startSkipTest } from '../logic/startAttempt';
+
+function acceptOffer({ kind, level }: Offer): void {
+  if (kind === 'probe') updateAppData((data) => startProbe(data, level, Math.random));
+  else if (kind === 'retest') updateAppData((data) => startSkipTest(data, level, Math.random));
+  else router.replace(`/placement/${level}`);
+}
+
+/** The offer leads, except after a pass, where starting the new level does. */
+function ResultActions({ attempt, progress }: { attempt: Attempt; progress: CourseProgress }) {
+  const offer = findOffer(attempt, progress);
+  const level = findCurrentLevel(progress);
+  const isOfferFirst = offer !== undefined && offer.kind !== 'probe';
+  const courseButton = (
+    <Button
+      label={level ? `${isOfferFirst ? 'Stay at' : 'Start'} ${level}` : 'See the course'}
+      variant={isOfferFirst ? 'outline' : 'solid'}
+      onPress={() => router.dismissTo('/course')}
+      hasTapGuard
+    />
+  );
+  return (
+    <Footer>
+      {!isOfferFirst && courseButton}
+      {offer && (
+        <Button
+          label={getOfferLabel(offer)}
+          variant={isOfferFirst ? 'solid' : 'outline'}
+          onPress={() => acceptOffer(offer)}
+          hasTapGuard
+        />
+      )}
+      {isOfferFirst && courseButton}
+    </Footer>
+  );
+}
+
+export function AttemptResult({ attempt }: { attempt: Attempt }) {
+  const progress = useAppData(getCourseProgress);
+  // The finder asks above the learner's level on purpose, so its misses show no weakness.
+  const weakUnits = attempt.kind === 'finder' ? [] : listWeakUnits(attempt);
+  const missedCount = listMissedQuestionIds(attempt).length;
+  const isPass = attempt.kind === 'test' && getVerdict(attempt) === 'pass';
+  const openAnswers = () => router.navigate('/placement/answers');
+  return (
+    <Screen hasGradientHeader>
+      <GradientScrollArea gradient="test">
+        <ResultHeader attempt={attempt} progress={progress} />
+        <View style={styles.content}>
+          {weakUnits.length > 0 && (
+            <View style={styles.headingRow}>
+              <Text role="heading" variant="heading">
+                Worth another look
+              </Text>
+              <Button label="All answers" variant="link" tone="blue" onPress={openAnswers} />
+            </View>
+          )}
+          <ListGroup>
+            {weakUnits.map(({ unitId, missedCount: unitMissedCount, askedCount }) => (
+              <ListRow
+                key={unitId}
+                icon="book"
+                tone="blue"
+                title={getUnit(unitId).topic}
+                subtitle={`Unit ${unitId} · missed ${unitMissedCount} of ${askedCount}`}
+                onPress={() => router.navigate(`/guide/${unitId}`)}
+              />
+            ))}
+            {weakUnits.length === 0 && (
+              <ListRow
+                icon="list"
+                tone="blue"
+                title="All answers"
+                subtitle="Each one with its explanation"
+                onPress={openAnswers}
+              />
+            )}
+          </ListGroup>
+          {isPass && missedCount > 0 && (
+            <View style={styles.note}>
+              <Icon name="refresh" size={18} color="secondary" />
+              <Text variant="secondary" color="secondary" style={styles.noteText}>
+                {formatCount(missedCount, 'missed question is', 'missed questions are')} waiting in
+                Practise.
+              </Text>
+            </View>
+          )}
+        </View>
+      </GradientScrollArea>
+      <ResultActions attempt={attempt} progress={progress} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 8, padding: 16 },
+  headingRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginTop: -8,
+  },
+  note: { flexDirection: 'row', gap: 8, marginTop: 4 },
+  noteText: { flex: 1 },
+});
