@@ -1,0 +1,1 @@
+export { InterludeScreen as default } from '@/modules/course/ui/InterludeScreen';

@@ -1,0 +1,1 @@
+export { SkipTestIntroScreen as default } from '@/modules/placement/ui/SkipTestIntroScreen';

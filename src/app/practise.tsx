@@ -1,0 +1,1 @@
+export { PractiseScreen as default } from '@/modules/lesson/ui/PractiseScreen';

@@ -1,0 +1,15 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+
+import { Button } from '@/components/Button';
+
+import { ProblemView } from './ProblemView';
+
+export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
+  return (
+    <ProblemView
+      title="Something went wrong"
+      message="This screen couldn’t be shown. Your saved progress is safe."
+      actions={<Button label="Try again" onPress={() => void retry()} />}
+    />
+  );
+}
