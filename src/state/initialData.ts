@@ -13,5 +13,14 @@ export function createInitialData(deviceId: string): AppData {
     device: { deviceId, hasOnboarded: false, reminderOn: false },
     runs: {},
     placement: { attempt: null, recentTests: [] },
+    sync: {
+      session: 'none',
+      userId: null,
+      email: null,
+      since: null,
+      lastSyncAt: null,
+      summaryJson: null,
+      summaryUpdatedAt: 0,
+    },
   };
 }

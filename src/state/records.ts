@@ -1,4 +1,6 @@
-import type { AppData, RecordData, RecordType } from './schema';
+import { recordDataSchemas, type AppData, type RecordData, type RecordType } from './schema';
+
+export const RECORD_TYPES = Object.keys(recordDataSchemas) as RecordType[];
 
 export interface StoredRecord<Data> {
   updatedAt: number;
@@ -8,6 +10,48 @@ export interface StoredRecord<Data> {
 }
 
 export type Collection<Type extends RecordType> = Record<string, StoredRecord<RecordData<Type>>>;
+export type Collections = Pick<AppData, RecordType>;
+
+/** Builds the collection of every record type. `buildCollection` must keep each type's data. */
+export function buildCollections(
+  buildCollection: (type: RecordType) => Collection<RecordType>
+): Collections {
+  return Object.fromEntries(
+    RECORD_TYPES.map((type) => [type, buildCollection(type)])
+  ) as Collections;
+}
+
+const SHARED_TYPES: RecordType[] = ['settings', 'missedItems', 'cards'];
+const KEY_GETTERS: { [Type in RecordType]: (data: RecordData<Type>) => string } = {
+  settings: ({ name }) => name,
+  lessonResults: ({ lessonId }) => String(lessonId),
+  reviewResults: ({ unitId }) => String(unitId),
+  missedItems: ({ exerciseId }) => exerciseId,
+  cards: ({ wordId, direction }) => `${wordId}:${direction}`,
+  dayLogs: ({ date }) => date,
+  achievements: ({ achievementId }) => achievementId,
+  counters: ({ name }) => name,
+};
+
+/** Returns the id under which `deviceId` stores `data`. All devices share the ids of some types. */
+export function createRecordId<Type extends RecordType>(
+  type: Type,
+  data: RecordData<Type>,
+  deviceId: string
+): string {
+  const key = KEY_GETTERS[type](data);
+  return SHARED_TYPES.includes(type) ? key : `${key}:${deviceId}`;
+}
+
+/** Returns whether an `id` from a file or the server is one that some device could give `data`. */
+export function isValidRecordId<Type extends RecordType>(
+  type: Type,
+  id: string,
+  data: RecordData<Type>
+): boolean {
+  const deviceId = id.slice(id.lastIndexOf(':') + 1);
+  return id !== '__proto__' && id === createRecordId(type, data, deviceId);
+}
 
 /** Returns the id of this device's share of `key`. Devices never edit each other's shares. */
 export function getDeviceRecordId(data: AppData, key: string | number): string {

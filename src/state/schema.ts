@@ -7,7 +7,7 @@ import { placementSchema } from '@/modules/placement/data/schema';
 const count = z.int().min(0);
 const ratio = z.number().min(0).max(1);
 /** Milliseconds since the epoch. */
-const timestamp = z.int().min(0).max(Date.UTC(9999, 0));
+export const timestamp = z.int().min(0).max(Date.UTC(9999, 0));
 const localDate = z.iso.date();
 const cardDirection = z.enum(['trEn', 'enTr']);
 
@@ -74,6 +74,22 @@ function createCollectionSchema<Data extends z.ZodType>(data: Data) {
   return z.record(z.string(), z.object({ updatedAt: timestamp, isQueued: z.boolean(), data }));
 }
 
+const syncSchema = z.object({
+  /** `expired` means that the server refused the token, or that the token is gone. */
+  session: z.enum(['none', 'active', 'expired']),
+  /** The profile that the records belong to. It outlives the session, to detect a change of user. */
+  userId: z.string().nullable(),
+  email: z.string().nullable(),
+  /** The server's cursor: every record up to it has been downloaded. */
+  since: z.string().nullable(),
+  /** When the last complete sync ended, by this device's clock. */
+  lastSyncAt: timestamp.nullable(),
+  /** The JSON of the last summary that this device uploaded. */
+  summaryJson: z.string().nullable(),
+  /** The `updatedAt` of the server's summary, from any device. */
+  summaryUpdatedAt: timestamp,
+});
+
 /** Each section is stored under its own key and rewritten only when it changes. */
 export const appDataSchema = z.object({
   settings: createCollectionSchema(recordDataSchemas.settings),
@@ -88,6 +104,7 @@ export const appDataSchema = z.object({
   device: z.object({ deviceId: z.string(), hasOnboarded: z.boolean(), reminderOn: z.boolean() }),
   runs: z.record(z.string(), runSchema),
   placement: placementSchema,
+  sync: syncSchema,
 });
 
 export type AppData = z.infer<typeof appDataSchema>;
