@@ -1,0 +1,16 @@
+"""Input limits. docs/server.md lists them."""
+
+MAX_BODY_BYTES = 4 * 1024 * 1024
+MAX_BATCH_RECORDS = 5_000
+MAX_USER_RECORDS = 100_000
+MAX_DATA_BYTES = 8 * 1024
+MAX_DATA_DEPTH = 16
+MAX_TYPE_LENGTH = 64
+MAX_ID_LENGTH = 128
+
+# A page exceeds this only to complete its last server timestamp.
+PAGE_RECORDS = 2_000
+
+MAX_EMAIL_LENGTH = 254
+MIN_PASSWORD_LENGTH = 8
+MAX_PASSWORD_LENGTH = 256
