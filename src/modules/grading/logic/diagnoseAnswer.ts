@@ -3,7 +3,7 @@ import type { Language } from '@/modules/course/data/schema';
 import type { Difference, Token } from './alignWords';
 import { normalizeWords, removeApostrophes, stripCircumflexes, stripDiacritics } from './normalize';
 import { diagnoseWord } from './turkish/diagnoseWord';
-import { getLemmaStems } from './turkish/morphology';
+import { getLemmaStems, type WordPair } from './turkish/morphology';
 import { diagnoseSpacing } from './turkish/spacing';
 import type { AnswerContext, Diagnosis } from './types';
 
@@ -28,21 +28,31 @@ function getPreviousWord(actual: Token, expected: Token, comparison: Comparison)
     : '';
 }
 
-function diagnoseTurkishDifference(
+/** Returns undefined unless `difference` replaces one word by one word. */
+export function createWordPair(
   difference: Difference,
   comparison: Comparison
-): Diagnosis | undefined {
+): WordPair | undefined {
   const [actual] = difference.actual;
   const [expected] = difference.expected;
-  if (!actual || !expected) return undefined;
-  if (difference.actual.length !== difference.expected.length) return diagnoseSpacing(difference);
-  return diagnoseWord({
+  if (!actual || !expected || difference.actual.length !== difference.expected.length) {
+    return undefined;
+  }
+  return {
     actual: actual.key,
     expected: expected.key,
     display: expected.text,
     lemmaStems: getLemmaStems(comparison.context.lemma ?? ''),
     previousWord: getPreviousWord(actual, expected, comparison),
-  });
+  };
+}
+
+function diagnoseTurkishDifference(
+  difference: Difference,
+  comparison: Comparison
+): Diagnosis | undefined {
+  const pair = createWordPair(difference, comparison);
+  return pair ? diagnoseWord(pair) : diagnoseSpacing(difference);
 }
 
 /** Diacritics are the cause only when nothing else differs. */

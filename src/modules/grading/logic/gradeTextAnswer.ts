@@ -2,7 +2,7 @@ import type { Language } from '@/modules/course/data/schema';
 
 import { alignWords, tokenizeText } from './alignWords';
 import { diagnoseAnswer } from './diagnoseAnswer';
-import { getCircumflexNote, getSpellingHint } from './hints';
+import { getCircumflexNote, getTurkishHint } from './hints';
 import { markAnswer } from './markAnswer';
 import { findNearestAnswer, MAX_COMPARED_LENGTH } from './nearestAnswer';
 import { unifyEncoding } from './normalize';
@@ -41,11 +41,11 @@ export function gradeTextAnswer({
   }
 
   const differences = alignWords(actual, expected);
-  const diagnosis = diagnoseAnswer({ actual, expected, differences, language, context });
+  const comparison = { actual, expected, differences, language, context };
   return {
     isCorrect: false,
-    hint: isTurkish ? getSpellingHint(differences) : undefined,
+    hint: isTurkish ? getTurkishHint(comparison) : undefined,
     correctAnswer: markAnswer(text, differences),
-    diagnosis,
+    diagnosis: diagnoseAnswer(comparison),
   };
 }

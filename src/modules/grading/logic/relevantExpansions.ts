@@ -26,12 +26,12 @@ function selectChoices(choices: string[], input: string, language: Language): st
       ? 0
       : measureAbsence(choice, input, language)
   );
-  const nearestIndex = absences.indexOf(Math.min(...absences.filter(Boolean)));
-  return choices.filter((_, index) => absences[index] === 0 || index === nearestIndex);
+  const minAbsence = Math.min(...absences.filter(Boolean));
+  return choices.filter((_, index) => absences[index] === 0 || absences[index] === minAbsence);
 }
 
 /**
- * Expands `answer` with only the choices that occur in `inputKeys` and the nearest other choice of
+ * Expands `answer` with only the choices that occur in `inputKeys` and the nearest other choices of
  * each group. That keeps every expansion that can match, and cuts hundreds to a few dozen.
  */
 export function getRelevantExpansions(

@@ -49,7 +49,7 @@ export interface Feedback {
   correctAnswer: MarkedSegment[];
   /** Learner-facing text with Turkish in `**bold**`. */
   explanation: string;
-  /** One line of plain text: letters to check, an apostrophe or a spelling note. */
+  /** One line of plain text: letters to check, an apostrophe, endings or a spelling note. */
   hint?: string;
   /** The diagnosed cause, also set when the exercise's own pattern supplies `explanation`. */
   cause?: Cause;

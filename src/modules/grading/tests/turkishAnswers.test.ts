@@ -49,8 +49,25 @@ describe('hint', () => {
     ["ev'de", 'evde', 'Leave out the apostrophe.'],
     ['Muglada', "Muğla'da", 'Check ğ. The apostrophe is missing.'],
     ['cok kötü', 'çok iyi', 'Check ç.'],
+    ['yarin calismayacakim', 'yarın çalışmayacağım', 'Check ı, ç and ş.'],
+    ['calismaacagim', 'çalışmayacağım', 'Check ç, ı, ş and ğ.'],
+    ['gozyu', 'gözü', 'Check ö and ü.'],
+    ['Sinopda', "Sinop'ta", 'The apostrophe is missing.'],
+    ['katılmayacağım', 'katılmayacağımı', 'Check the ending of katılmayacağımı.'],
+    ['elmalar', 'elma', 'Check the ending of elma.'],
+    ['adres kontrol etdin', 'adresi kontrol ettin', 'Check the ending of adresi.'],
+    ['evde geldi', 'eve geldim', 'Check the endings of eve and geldim.'],
+    ["Izmir'e", "İzmir'i", "Check i (not ı). Check the ending of İzmir'i."],
   ])('for %j in place of %j is %j', (input, answer, hint) => {
     expect(gradeTurkish(input, answer)).toMatchObject({ isCorrect: false, hint });
+  });
+
+  test.each([
+    ['another word', 'kahve', 'çay'],
+    ['another word with the same first letters', 'kalp', 'kalem'],
+    ['an ending that a rule explains', 'evlar', 'evler'],
+  ])('is absent for %s', (_, input, answer) => {
+    expect(gradeTurkish(input, answer).hint).toBeUndefined();
   });
 
   test('notes the circumflex of an answer accepted without it', () => {
@@ -78,6 +95,7 @@ describe('marked answer', () => {
     ['bu ev', 'Bu bir ev.', 'Bu [bir] ev.'],
     ['işe gidiyor', '{Ben |}işe gidiyorum.', 'İşe gidiyor[um].'],
     ['sen okula gidiyorum', '{Ben |}okula gidiyorum.', '[B]en okula gidiyorum.'],
+    ['senin sayesinde', '{Sayende|Senin sayende|Sayenizde}', 'Senin saye[nde]'],
     ['', '{Ben |}okula gidiyorum.', 'Ben okula gidiyorum.'],
   ])('for %j in place of %j is %j', (input, answer, expected) => {
     expect(formatSegments(gradeTurkish(input, answer).correctAnswer)).toBe(expected);

@@ -14,15 +14,17 @@ const SOUNDS: Record<string, string> = {
   u: '**ü** is “ee” with rounded lips, **u** as in “put”.',
 };
 
+export interface DiacriticError {
+  actual: string;
+  expected: string;
+}
+
 export function differsOnlyInDiacritics(first: string, second: string): boolean {
   return first !== second && stripDiacritics(first) === stripDiacritics(second);
 }
 
 /** Returns each letter of `expected` that `actual` has with another diacritic, or with none. */
-export function findDiacriticErrors(
-  actual: string,
-  expected: string
-): { actual: string; expected: string }[] {
+export function findDiacriticErrors(actual: string, expected: string): DiacriticError[] {
   return [...expected]
     .map((letter, index) => ({ actual: actual.charAt(index), expected: letter }))
     .filter((letters) => differsOnlyInDiacritics(letters.actual, letters.expected));

@@ -14,6 +14,12 @@ import { isAdditiveParticle, isQuestionParticle } from './suffixes';
 /** Suffixes whose second letter is a vowel that ignores harmony. */
 const INVARIANT_SUFFIXES = ['yor', 'ken', 'bil', 'ver', 'ki'];
 
+/**
+ * Matches the text up to the second letter of an invariant suffix, where the letters before it rule
+ * out a stem: `küçük-ke` and `evde-ki` match, `gerek-e` of `gereken` does not.
+ */
+const INVARIANT_SUFFIX_CONTEXT = /(?:[^aeıioöuü]ke|ebi|[iü]ve|(?:[dt]e|[iü]n)ki)$/;
+
 function explainParticle({ expected, display, previousWord }: WordPair): string | undefined {
   const vowel = expected.charAt(1);
   const previousVowel = getVowels(previousWord).pop();
@@ -21,12 +27,16 @@ function explainParticle({ expected, display, previousWord }: WordPair): string 
   return `Although it is written separately, this word follows vowel harmony. After **${previousVowel}** it takes **${vowel}**: **${display}**.`;
 }
 
-function explainException(pair: WordPair, index: number): string | undefined {
-  const { expected, display, lemmaStems } = pair;
+function explainInvariantSuffix(pair: WordPair, index: number): string | undefined {
+  const { expected, display } = pair;
   const suffix = INVARIANT_SUFFIXES.find((text) => expected.startsWith(text, index - 1));
-  if (suffix && isInsideSuffix(pair, index - 1)) {
-    return `**-${suffix}** is an exception to vowel harmony and keeps its **${expected.charAt(index)}**: **${display}**.`;
-  }
+  return suffix && isInsideSuffix(pair, index - 1)
+    ? `**-${suffix}** is an exception to vowel harmony and keeps its **${expected.charAt(index)}**: **${display}**.`
+    : undefined;
+}
+
+function explainLoanword(pair: WordPair, index: number): string | undefined {
+  const { expected, display, lemmaStems } = pair;
   // The stem ends at most two consonants before the vowel: saat-i, saat-ler.
   const stem = [index, index - 1, index - 2]
     .map((length) => expected.slice(0, length))
@@ -41,7 +51,14 @@ function explainSuffixVowel(pair: WordPair, index: number): string | undefined {
   const vowel = pair.expected.charAt(index);
   const previousVowel = getVowels(pair.expected.slice(0, index)).pop();
   if (!previousVowel || !isInsideSuffix(pair, index)) return undefined;
-  if (harmonizeVowel(vowel, previousVowel) !== vowel) return explainException(pair, index);
+  if (harmonizeVowel(vowel, previousVowel) !== vowel) {
+    return explainInvariantSuffix(pair, index) ?? explainLoanword(pair, index);
+  }
+  // After a front vowel an invariant suffix looks harmonic, but harmony did not choose its vowel.
+  if (INVARIANT_SUFFIX_CONTEXT.test(pair.expected.slice(0, index + 1))) {
+    const explanation = explainInvariantSuffix(pair, index);
+    if (explanation) return explanation;
+  }
   const rule = isHighVowel(vowel)
     ? 'Four-way vowel harmony picks **ı**, **i**, **u** or **ü**'
     : 'Two-way vowel harmony picks **a** or **e**';

@@ -11,7 +11,7 @@ export const LOOKALIKE_STEMS = createWordSet(`
   bilgi bin bina bisiklet bitir boy boya bölge bölüm böyle buçuk bugün bura burun bütün büyü büyük
   cadde cami can ciddi çağır çanta çarşı çay çiçek çocuk çorba çünkü daha dakika dava davran dayı
   dede değil deli dene deniz ders dışarı diğer dinle diye doğru dokun dolar doy dön durum duy
-  düğün dün dünya eczane eğer eğitim elbise elma emekli emin emir eski eşya fatura fazla fırın
+  düğün dün dünya eczane eğer eğitim elbise elma emekli emin emir erken eski eşya fatura fazla fırın
   fırsat fırtına fikir galiba garip gazete gece gemi gerek geri getir gibi giy gönder göre göster
   götür gün gürültü güven haber hadi hafta hala hangi harika harita hasta hastane hata hatırla
   hava havlu haydi hayır hayvan hazır hazırla hediye hemen hemşire henüz hikaye ısmarla içeri için
@@ -25,7 +25,7 @@ export const LOOKALIKE_STEMS = createWordSet(`
   pencere peynir plan polis posta rağmen randevu roman sadece sağla sahip sahne sakin sakla salata
   salı san sandalye saniye sanki sarı say sebze sefer sekiz sen sene ses sıra sinema son sonra
   soru söyle süre sütlaç şaka şapka şarkı şaşır şehir şeker şekil şemsiye şey şimdi şöyle şura
-  tahta takım taksi tamam tane tanı tanış tartış taşı tatil tatlı tekrar telefon tencere tepe
+  tahta takdir takım taksi tamam tane tanı tanış tartış taşı tatil tatlı tekrar telefon tencere tepe
   teşekkür teyze tırman topla toplum tren ucuz usta uyan uyu uzun ülke üniversite üşü üzere üzgün
   veya yabancı yakala yakın yalan yalnız yan yani yanlış yardım yarı yarın yaşa yedi yeni yeşil
   yetmiş yıka yine yirmi yorgun yukarı yumurta yürü zaman zaten zeytin
