@@ -3,10 +3,11 @@ import path from 'node:path';
 
 import { z } from 'zod';
 
-import { conversationSchema, unitSchema, wordSchema } from '@/modules/course/data/schema';
+import { achievementSchema, conversationSchema, unitSchema, wordSchema } from '@/modules/course/data/schema';
 
 import { parseJson } from './checks/schema';
 import {
+  ACHIEVEMENTS_FILE,
   ALLOWLIST_FILE,
   AUDIO_DIRECTORY,
   CONVERSATIONS_DIRECTORY,
@@ -25,15 +26,11 @@ export function loadContent(rootDirectory: string): { content: Content; problems
     return names.filter((name) => !name.startsWith('.')).sort();
   }
 
-  function readOptionalText(file: string): string | undefined {
-    const absolutePath = path.join(rootDirectory, file);
-    return existsSync(absolutePath) ? readFileSync(absolutePath, 'utf8') : undefined;
-  }
-
   function readText(file: string): string | undefined {
-    const text = readOptionalText(file);
-    if (text === undefined) problems.push({ file, message: 'file is missing' });
-    return text;
+    const absolutePath = path.join(rootDirectory, file);
+    if (existsSync(absolutePath)) return readFileSync(absolutePath, 'utf8');
+    problems.push({ file, message: 'file is missing' });
+    return undefined;
   }
 
   function readJson<Value>(file: string, schema: z.ZodType<Value>): Value | undefined {
@@ -44,10 +41,8 @@ export function loadContent(rootDirectory: string): { content: Content; problems
     return result.value;
   }
 
-  const unitDirectories = listDirectory(UNITS_DIRECTORY).map(
-    (name) => `${UNITS_DIRECTORY}/${name}`
-  );
-  const units = unitDirectories.flatMap((directory) => {
+  const units = listDirectory(UNITS_DIRECTORY).flatMap((name) => {
+    const directory = `${UNITS_DIRECTORY}/${name}`;
     const unit = readJson(`${directory}/unit.json`, unitSchema);
     const grammar = readText(`${directory}/grammar.md`) ?? '';
     const interlude = readText(`${directory}/interlude.md`) ?? '';
@@ -58,12 +53,13 @@ export function loadContent(rootDirectory: string): { content: Content; problems
     const conversation = readJson(file, conversationSchema);
     return conversation ? [{ file, conversation }] : [];
   });
-  const allowlist = [ALLOWLIST_FILE, ...unitDirectories.map((name) => `${name}/allowlist.txt`)]
-    .flatMap((file) => readOptionalText(file)?.split('\n') ?? [])
+  const allowlist = (readText(ALLOWLIST_FILE) ?? '')
+    .split('\n')
     .map((line) => line.replace(/#.*/, '').trim())
     .filter(Boolean);
   const words = readJson(WORDS_FILE, z.array(wordSchema)) ?? [];
+  const achievements = readJson(ACHIEVEMENTS_FILE, z.array(achievementSchema)) ?? [];
   const audioFileNames = listDirectory(AUDIO_DIRECTORY).filter((name) => name.endsWith('.m4a'));
 
-  return { content: { units, words, conversations, audioFileNames, allowlist }, problems };
+  return { content: { units, words, conversations, achievements, audioFileNames, allowlist }, problems };
 }
