@@ -22,3 +22,7 @@ export function shuffleItems<Item>(items: readonly Item[], random: RandomSource)
     .sort((first, second) => first.sortKey - second.sortKey)
     .map(({ item }) => item);
 }
+
+export function pickItem<Item>(items: readonly Item[], random: RandomSource): Item | undefined {
+  return items[Math.floor(random() * items.length)];
+}

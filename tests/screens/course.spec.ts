@@ -1,5 +1,14 @@
+import { loadUnitTexts } from '@/modules/course/data/content';
+import { UNITS } from '@/modules/course/data/outline';
 import { inspectScreen } from '@tests/support/browser/inspectScreen';
-import { getButton, openApp, openTab, openWithStorage, pressButton, test } from '@tests/support/browser/test';
+import {
+  getButton,
+  openApp,
+  openTab,
+  openWithStorage,
+  pressButton,
+  test,
+} from '@tests/support/browser/test';
 import { createLearner, playLesson, playLessons, takeSkipTest } from '@tests/support/learner';
 import { serializeAppData } from '@tests/support/memoryStore';
 
@@ -39,11 +48,38 @@ test('guide', async ({ page }) => {
   await openApp(page, createLearner(), '/guide/19');
   await page.getByRole('table').first().waitFor();
   await inspectScreen(page, 'guide-top');
-  await page.getByRole('table').first().evaluate((table) => table.scrollIntoView());
+  await page
+    .getByRole('table')
+    .first()
+    .evaluate((table) => table.scrollIntoView());
   await inspectScreen(page, 'guide-table');
 });
 
-for (const [name, path] of Object.entries({ interlude: '/interlude/2', 'lesson-locked': '/lesson/9', 'not-found': '/lesson/999' })) {
+test('the table with the longest words', async ({ page }) => {
+  const getWidth = (row: string) =>
+    row
+      .split('|')
+      .reduce((width, cell) => width + Math.max(...cell.split(' ').map((word) => word.length)), 0);
+  const [widestRow] = UNITS.flatMap(({ id }) =>
+    (loadUnitTexts(id).grammarMd.replaceAll('**', '').match(/^\|.*/gm) ?? []).map((row) => ({
+      id,
+      row,
+    }))
+  ).sort((first, second) => getWidth(second.row) - getWidth(first.row));
+  await openApp(page, createLearner(), `/guide/${widestRow!.id}`);
+  await page
+    .getByRole('table')
+    .filter({ hasText: widestRow!.row.split('|')[2]!.trim() })
+    .first()
+    .evaluate((table) => table.scrollIntoView());
+  await inspectScreen(page, 'longest-table');
+});
+
+for (const [name, path] of Object.entries({
+  interlude: '/interlude/2',
+  'lesson-locked': '/lesson/9',
+  'not-found': '/lesson/999',
+})) {
   test(name, async ({ page }) => {
     await openApp(page, createLearner(), path);
     await page.getByRole('heading').first().waitFor();
@@ -52,7 +88,10 @@ for (const [name, path] of Object.entries({ interlude: '/interlude/2', 'lesson-l
 }
 
 test('unreadable stored data', async ({ page }) => {
-  await openWithStorage(page, { ...(await serializeAppData(createLearner())), 'adim:dayLogs:a': '{' });
+  await openWithStorage(page, {
+    ...(await serializeAppData(createLearner())),
+    'adim:dayLogs:a': '{',
+  });
   await getButton(page, 'Try again').waitFor();
   await inspectScreen(page, 'storage-unreadable');
 });

@@ -4,12 +4,19 @@ import { checkResponse, enterResponse, playExercises } from '@tests/support/brow
 import { inspectScreen } from '@tests/support/browser/inspectScreen';
 import { getButton, openApp, pressButton, test } from '@tests/support/browser/test';
 import { SAMPLE_EXERCISE_IDS } from '@tests/support/exerciseSamples';
-import { createLearner, createLearnerWithMisses, playExercise, playLessons, startRun } from '@tests/support/learner';
+import {
+  createLearner,
+  createLearnerWithMisses,
+  playExercise,
+  playLessons,
+  startRun,
+} from '@tests/support/learner';
 
 /** Returns a learner who is at the last exercise of lesson 4. */
 function createLearnerAtLastExercise(wrongCount: number) {
   let step = startRun(playLessons(createLearner(), 3), { kind: 'lesson', lessonId: 4 });
-  while (step.run.queue.length > 1) step = playExercise(step, step.run.results.length >= wrongCount);
+  while (step.run.queue.length > 1)
+    step = playExercise(step, step.run.results.length >= wrongCount);
   return step.data;
 }
 
@@ -31,8 +38,11 @@ for (const [type, exerciseId] of Object.entries(SAMPLE_EXERCISE_IDS)) {
 const allExercises = UNITS.flatMap((unit) => loadUnitExercises(unit.id));
 for (const type of ['fill', 'mc', 'tiles', 'reading', 'match', 'suffix', 'conjugation']) {
   test(`longest ${type} exercise`, async ({ page }) => {
-    const getLength = ({ explanations, answers, ...shown }: (typeof allExercises)[number]) => JSON.stringify([shown, answers[0]]).length;
-    const [longest] = allExercises.filter((exercise) => exercise.type === type).sort((first, second) => getLength(second) - getLength(first));
+    const getLength = ({ explanations, answers, ...shown }: (typeof allExercises)[number]) =>
+      JSON.stringify([shown, answers[0]]).length;
+    const [longest] = allExercises
+      .filter((exercise) => exercise.type === type)
+      .sort((first, second) => getLength(second) - getLength(first));
     await openApp(page, createLearnerWithMisses([longest!.id]), '/practise');
     await enterResponse(page, true);
     await inspectScreen(page, `longest-${type}`);

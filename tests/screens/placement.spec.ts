@@ -13,7 +13,10 @@ const attemptStates = {
   'result-course-complete': takeSkipTest(learner, 'C2', 20),
   'result-near-miss': takeSkipTest(learner, 'A2', 15),
   'result-fail': takeSkipTest(learner, 'B1', 9),
-  'result-finder': answerAttempt(startFinder(learner, createRandomSource(1)), 2),
+  'result-finder': answerAttempt(
+    startFinder(takeSkipTest(learner, 'A1', 20), createRandomSource(1)),
+    5
+  ),
   'result-start-at-a1': answerAttempt(startFinder(learner, createRandomSource(1)), 0),
   'result-probe': answerAttempt(startProbe(passedTest, 'B1', createRandomSource(1)), 1),
 };

@@ -30,9 +30,21 @@ export function createResponse(exerciseId: string, isCorrect: boolean): Exercise
     case 'text':
       return { kind: 'text', text: 'bilmem' };
     case 'choice':
-      return { kind: 'choice', option: ('options' in exercise && exercise.options.find((option) => option !== response.option)) || '' };
+      return {
+        kind: 'choice',
+        option:
+          ('options' in exercise &&
+            exercise.options.find((option) => option !== response.option)) ||
+          '',
+      };
     case 'sequence':
-      return { kind: 'sequence', items: exercise.type === 'suffix' ? [Object.keys(exercise.chips).find((chip) => !response.items.includes(chip))!] : response.items.slice(0, 1) };
+      return {
+        kind: 'sequence',
+        items:
+          exercise.type === 'suffix'
+            ? [Object.keys(exercise.chips).find((chip) => !response.items.includes(chip))!]
+            : response.items.slice(0, 1),
+      };
     case 'cells':
       return { kind: 'cells', cells: ['bilmem', ...response.cells.slice(1)] };
     case 'pairs':
@@ -52,7 +64,8 @@ export function playExercise(step: RunStep, isCorrect: boolean, now = NOW): RunS
 /** Plays a run to its end, with its first `wrongCount` answers wrong. */
 export function playRun(data: AppData, target: RunTarget, wrongCount = 0, now = NOW): RunStep {
   let step = startRun(data, target, now);
-  while (step.run.queue.length > 0) step = playExercise(step, step.run.results.length >= wrongCount, now);
+  while (step.run.queue.length > 0)
+    step = playExercise(step, step.run.results.length >= wrongCount, now);
   return step;
 }
 
@@ -63,18 +76,28 @@ export function playLesson(data: AppData, lessonId: number, wrongCount = 0, now 
 /** Plays lessons 1 to `lessonCount` without a mistake. */
 export function playLessons(data: AppData, lessonCount: number, now = NOW): AppData {
   let nextData = data;
-  for (let lessonId = 1; lessonId <= lessonCount; lessonId += 1) nextData = playLesson(nextData, lessonId, 0, now);
+  for (let lessonId = 1; lessonId <= lessonCount; lessonId += 1)
+    nextData = playLesson(nextData, lessonId, 0, now);
   return nextData;
 }
 
 /** Answers up to `questionCount` questions of the stored attempt, the first `correctCount` rightly. */
-export function answerAttempt(data: AppData, correctCount: number, questionCount = Infinity): AppData {
+export function answerAttempt(
+  data: AppData,
+  correctCount: number,
+  questionCount = Infinity
+): AppData {
   const random = createRandomSource(1);
   let nextData = data;
   for (let index = 0; index < questionCount; index += 1) {
     const questionId = getCurrentQuestionId(nextData.placement.attempt!);
     if (!questionId) break;
-    nextData = answerQuestion(nextData, { questionId, response: createResponse(questionId, index < correctCount) }, NOW, random);
+    nextData = answerQuestion(
+      nextData,
+      { questionId, response: createResponse(questionId, index < correctCount) },
+      NOW,
+      random
+    );
   }
   return nextData;
 }
@@ -85,5 +108,8 @@ export function takeSkipTest(data: AppData, level: Level, correctCount: number):
 
 /** Returns a learner whose Practise queue holds exactly `exerciseIds`, in that order. */
 export function createLearnerWithMisses(exerciseIds: string[]): AppData {
-  return exerciseIds.reduce((data, exerciseId, index) => addMissedItem(data, exerciseId, new Date(NOW.getTime() + index)), createLearner());
+  return exerciseIds.reduce(
+    (data, exerciseId, index) => addMissedItem(data, exerciseId, new Date(NOW.getTime() + index)),
+    createLearner()
+  );
 }

@@ -6,12 +6,16 @@ export interface MemoryStore extends KeyValueStore {
 }
 
 /** A key-value store that refuses every change after `writeLimit` of them, as if the app was killed. */
-export function createMemoryStore(initialValues: Record<string, string> = {}, writeLimit = Infinity): MemoryStore {
+export function createMemoryStore(
+  initialValues: Record<string, string> = {},
+  writeLimit = Infinity
+): MemoryStore {
   const values = { ...initialValues };
   let writeCount = 0;
   function countWrite() {
     writeCount += 1;
-    if (writeCount > writeLimit) throw new Error(`Write ${writeCount} exceeds writeLimit ${writeLimit}`);
+    if (writeCount > writeLimit)
+      throw new Error(`Write ${writeCount} exceeds writeLimit ${writeLimit}`);
   }
   return {
     values,

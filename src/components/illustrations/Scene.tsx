@@ -60,7 +60,7 @@ const SCENES: Record<SceneName, ComponentType> = {
   village: VillageScene,
 };
 
-/** A decorative full-width picture with an aspect ratio of 2:1. The caller rounds its corners. */
+/** A decorative full-width picture with an aspect ratio of 2:1. */
 export function Scene({ name }: { name: SceneName }) {
   const SceneShapes = SCENES[name];
   return (
@@ -72,4 +72,6 @@ export function Scene({ name }: { name: SceneName }) {
   );
 }
 
-const styles = StyleSheet.create({ scene: { width: '100%', aspectRatio: 2, overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  scene: { width: '100%', aspectRatio: 2, borderRadius: 24, overflow: 'hidden' },
+});

@@ -25,25 +25,36 @@ export async function enterResponse(page: Page, isCorrect: boolean): Promise<Exe
   const response = createResponse(exercise.id, isCorrect);
   if (exercise.type === 'match') await matchPairs(page, exercise, isCorrect);
   if (response.kind === 'text') await page.getByRole('textbox').fill(response.text);
-  if (response.kind === 'choice') await page.getByRole('radio', { name: response.option, exact: true }).click();
+  if (response.kind === 'choice')
+    await page.getByRole('radio', { name: response.option, exact: true }).click();
   if (response.kind === 'cells') {
-    for (const [index, cell] of response.cells.entries()) await page.getByRole('textbox').nth(index).fill(cell);
+    for (const [index, cell] of response.cells.entries())
+      await page.getByRole('textbox').nth(index).fill(cell);
   }
   if (response.kind === 'sequence') {
     const isSuffix = exercise.type === 'suffix';
     const bank = page.getByRole('group', { name: isSuffix ? 'Suffixes' : 'Word bank' });
-    for (const item of response.items) await getButton(bank, isSuffix ? `-${item}` : item).first().click();
+    for (const item of response.items)
+      await getButton(bank, isSuffix ? `-${item}` : item)
+        .first()
+        .click();
   }
   return exercise;
 }
 
 export async function checkResponse(page: Page, isCorrect: boolean): Promise<void> {
   await pressButton(page, 'Check');
-  await expect(page.getByRole('heading', { name: isCorrect ? 'Correct' : 'Not quite', exact: true })).toBeVisible();
+  await expect(
+    page.getByRole('heading', { name: isCorrect ? 'Correct' : 'Not quite', exact: true })
+  ).toBeVisible();
 }
 
 /** Answers and continues through `exerciseCount` exercises, the first `wrongCount` wrongly. */
-export async function playExercises(page: Page, exerciseCount: number, wrongCount = 0): Promise<void> {
+export async function playExercises(
+  page: Page,
+  exerciseCount: number,
+  wrongCount = 0
+): Promise<void> {
   for (let index = 0; index < exerciseCount; index += 1) {
     await enterResponse(page, index >= wrongCount);
     await checkResponse(page, index >= wrongCount);
@@ -52,7 +63,11 @@ export async function playExercises(page: Page, exerciseCount: number, wrongCoun
 }
 
 /** Answers `correctCount` test questions rightly, then `skippedCount` with "I don't know". */
-export async function answerQuestions(page: Page, correctCount: number, skippedCount = 0): Promise<void> {
+export async function answerQuestions(
+  page: Page,
+  correctCount: number,
+  skippedCount = 0
+): Promise<void> {
   for (let index = 0; index < correctCount; index += 1) {
     await enterResponse(page, true);
     await pressButton(page, /^(Next|Finish)$/);

@@ -11,7 +11,10 @@ const VIEWPORTS = [
 ];
 
 async function listViolations(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] }).analyze();
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`));
@@ -31,7 +34,9 @@ export async function inspectScreen(page: Page, name: string): Promise<void> {
     for (const viewport of outputDirectory ? VIEWPORTS : []) {
       await page.setViewportSize(viewport);
       await page.waitForTimeout(RELAYOUT_MS);
-      await page.screenshot({ path: `${outputDirectory}/${name}.${viewport.width}.${colorScheme}.png` });
+      await page.screenshot({
+        path: `${outputDirectory}/${name}.${viewport.width}.${colorScheme}.png`,
+      });
     }
   }
 }

@@ -1,4 +1,10 @@
-import { test as base, expect, type BrowserContext, type Locator, type Page } from '@playwright/test';
+import {
+  test as base,
+  expect,
+  type BrowserContext,
+  type Locator,
+  type Page,
+} from '@playwright/test';
 
 import type { AppData } from '@/state/schema';
 import { loadAppData } from '@/state/storage';
@@ -36,7 +42,11 @@ export const test = base.extend<{ problems: string[] }>({
 export { expect };
 
 /** Replaces the browser's storage with `values` and opens `path`. */
-export async function openWithStorage(page: Page, values: Record<string, string>, path = '/'): Promise<void> {
+export async function openWithStorage(
+  page: Page,
+  values: Record<string, string>,
+  path = '/'
+): Promise<void> {
   await page.goto('/metadata.json');
   await page.evaluate((entries) => {
     localStorage.clear();

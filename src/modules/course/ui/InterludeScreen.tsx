@@ -29,5 +29,5 @@ export function InterludeScreen() {
 }
 
 const styles = StyleSheet.create({
-  picture: { marginBottom: 16, borderRadius: 24, overflow: 'hidden' },
+  picture: { marginBottom: 16 },
 });

@@ -9,8 +9,10 @@ import type { Point, Rect } from '../logic/tiles';
 
 const SPRING = { duration: 280, dampingRatio: 0.8 };
 const MIN_DRAG_DISTANCE = 8;
+/** A press this soon after a drop is the end of the drag, not a tap. */
+const DROP_PRESS_MS = 150;
 
-interface DraggableTileProps extends Omit<ComponentProps<typeof Tile>, 'style' | 'onPressIn'> {
+interface DraggableTileProps extends Omit<ComponentProps<typeof Tile>, 'style'> {
   boardRef: RefObject<View | null>;
   /** Reports the tile's rectangle on the board, and returns where it was last seen. */
   onMeasure: (rect: Rect) => Point | undefined;
@@ -31,8 +33,7 @@ export function DraggableTile({
   const offsetX = useSharedValue(0);
   const offsetY = useSharedValue(0);
   const isDragging = useSharedValue(false);
-  // A drag that ends on the tile must not also count as a tap.
-  const wasDragged = useSharedValue(false);
+  const droppedAt = useSharedValue(0);
 
   const measureTile = useCallback(() => {
     if (!boardRef.current) return;
@@ -52,7 +53,6 @@ export function DraggableTile({
     .minDistance(MIN_DRAG_DISTANCE)
     .onStart(() => {
       isDragging.set(true);
-      wasDragged.set(true);
       scheduleOnRN(onDragStart);
     })
     .onUpdate(({ translationX, translationY }) => {
@@ -61,6 +61,7 @@ export function DraggableTile({
     })
     .onEnd(({ translationX, translationY }, isCompleted) => {
       isDragging.set(false);
+      droppedAt.set(Date.now());
       offsetX.set(withSpring(0, SPRING));
       offsetY.set(withSpring(0, SPRING));
       if (isCompleted) scheduleOnRN(onDrop, { x: translationX, y: translationY });
@@ -82,9 +83,8 @@ export function DraggableTile({
           <Animated.View style={dragStyle}>
             <Tile
               {...tileProps}
-              onPressIn={() => wasDragged.set(false)}
               onPress={() => {
-                if (!wasDragged.get()) onPress();
+                if (Date.now() - droppedAt.get() > DROP_PRESS_MS) onPress();
               }}
             />
           </Animated.View>

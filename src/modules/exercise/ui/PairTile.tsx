@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withDelay, withTiming } from 'react-native-reanimated';
 
 import { Icon } from '@/components/Icon';
@@ -42,14 +42,17 @@ export function PairTile({ text, language, status, onPress }: PairTileProps) {
         style={styles.tile}
         faceStyle={styles.face}
       >
-        {isMatched && <Icon name="checkmark" size={16} color="green" />}
-        {status === 'mismatched' && <Icon name="close" size={16} color="red" />}
+        {(isMatched || status === 'mismatched') && (
+          <View style={styles.verdict}>
+            <Icon name={isMatched ? 'checkmark' : 'close'} size={14} color={tone} />
+          </View>
+        )}
         <Text
           variant="strong"
           color={tone}
           language={language}
           isCentered
-          style={[styles.text, hasLongWord(text) && styles.smallText]}
+          style={hasLongWord(text) && styles.smallText}
         >
           {text}
         </Text>
@@ -65,7 +68,7 @@ function hasLongWord(text: string): boolean {
 const styles = StyleSheet.create({
   frame: { flex: 1 },
   tile: { flexGrow: 1 },
-  face: { minHeight: 58, flexDirection: 'row', gap: 2, paddingHorizontal: 4, paddingVertical: 6 },
-  text: { flexShrink: 1 },
+  face: { minHeight: 58, paddingHorizontal: 4, paddingVertical: 6 },
+  verdict: { position: 'absolute', top: 2, right: 4 },
   smallText: { fontSize: 14, lineHeight: 19 },
 });

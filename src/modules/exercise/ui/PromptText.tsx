@@ -4,8 +4,8 @@ import { StyleSheet, Text as NativeText } from 'react-native';
 import { Text } from '@/components/Text';
 import { useIsCompactScreen } from '@/components/useIsCompactScreen';
 import { useTheme } from '@/lib/theme';
+import { BLANK } from '@/modules/grading/logic/gradeExercise';
 
-const BLANK = '___';
 const MAX_TITLE_LENGTH = 44;
 
 /** The main text of an exercise. It shrinks for long sentences, and draws `___` as a line. */

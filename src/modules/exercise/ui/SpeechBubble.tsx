@@ -7,13 +7,15 @@ import { Text } from '@/components/Text';
 import { useIsCompactScreen } from '@/components/useIsCompactScreen';
 import { solidColors } from '@/lib/theme';
 
-/** The sentence to translate. */
+import { PromptText } from './PromptText';
+
+/** The sentence to translate. A short phone has no room for the bubble. */
 export function SpeechBubble({ text, language }: { text: string; language: 'tr' | 'en' }) {
-  const starSize = useIsCompactScreen() ? 44 : 64;
+  if (useIsCompactScreen()) return <PromptText text={text} language={language} />;
   return (
     <View style={styles.row}>
-      <Star size={starSize} fill={solidColors.blue.fill}>
-        <Icon name="chatbubble-ellipses" size={starSize * 0.42} color="white" />
+      <Star size={64} fill={solidColors.blue.fill}>
+        <Icon name="chatbubble-ellipses" size={27} color="white" />
       </Star>
       <Card style={styles.bubble}>
         <Text variant="heading" language={language}>

@@ -5,7 +5,14 @@ import { getDayTotals } from '@/modules/motivation/logic/days';
 import { putSetting } from '@/modules/settings/logic/settings';
 import { useAppData } from '@/state/store';
 import { SAMPLE_EXERCISE_IDS } from '@tests/support/exerciseSamples';
-import { createLearner, createLearnerWithMisses, createResponse, NOW, playExercise, startRun } from '@tests/support/learner';
+import {
+  createLearner,
+  createLearnerWithMisses,
+  createResponse,
+  NOW,
+  playExercise,
+  startRun,
+} from '@tests/support/learner';
 import { advanceTime, pressButton, renderApp } from '@tests/support/renderApp';
 
 import { submitResponse } from '../logic/playRun';
@@ -20,10 +27,13 @@ async function checkText(text: string) {
 }
 
 describe('inputs', () => {
-  test.each(Object.keys(SAMPLE_EXERCISE_IDS))('Check is disabled until %s has an answer', async (type) => {
-    await renderExercise(type as keyof typeof SAMPLE_EXERCISE_IDS);
-    expect(screen.getByRole('button', { name: 'Check' })).toBeDisabled();
-  });
+  test.each(Object.keys(SAMPLE_EXERCISE_IDS))(
+    'Check is disabled until %s has an answer',
+    async (type) => {
+      await renderExercise(type as keyof typeof SAMPLE_EXERCISE_IDS);
+      expect(screen.getByRole('button', { name: 'Check' })).toBeDisabled();
+    }
+  );
 
   test.each([
     ['fill', 'Your answer'],
@@ -31,7 +41,12 @@ describe('inputs', () => {
     ['conjugation', 'senin'],
   ] as const)('the %s field has every keyboard aid off', async (type, label) => {
     await renderExercise(type);
-    expect(screen.getByLabelText(label).props).toMatchObject({ autoCorrect: false, autoCapitalize: 'none', autoComplete: 'off', spellCheck: false });
+    expect(screen.getByLabelText(label).props).toMatchObject({
+      autoCorrect: false,
+      autoCapitalize: 'none',
+      autoComplete: 'off',
+      spellCheck: false,
+    });
   });
 
   test.each([
@@ -94,7 +109,12 @@ describe('haptics', () => {
   });
 
   test('acceptance 11: with haptics off, an answer causes no vibration', async () => {
-    const data = putSetting(createLearnerWithMisses([SAMPLE_EXERCISE_IDS.fill]), 'haptics', false, NOW);
+    const data = putSetting(
+      createLearnerWithMisses([SAMPLE_EXERCISE_IDS.fill]),
+      'haptics',
+      false,
+      NOW
+    );
     const { haptics } = await renderApp(data, '/practise');
     await checkText('gözlüğüm');
     expect(screen.getByText('Correct')).toBeOnTheScreen();
@@ -114,7 +134,10 @@ describe('two taps 80 ms apart', () => {
   test('on the last Continue grant XP once and keep the summary', async () => {
     let step = startRun(createLearner(), { kind: 'lesson', lessonId: 1 });
     while (step.run.queue.length > 1) step = playExercise(step, true);
-    await renderApp(submitResponse(step, createResponse(step.run.queue[0]!, true), NOW).data, '/lesson/1');
+    await renderApp(
+      submitResponse(step, createResponse(step.run.queue[0]!, true), NOW).data,
+      '/lesson/1'
+    );
     await pressButton('Continue');
     await advanceTime(80);
     fireEvent.press(screen.getByRole('button', { name: 'Continue' }));
@@ -125,7 +148,9 @@ describe('two taps 80 ms apart', () => {
 
 describe('leaving', () => {
   async function renderInterruptedLesson() {
-    await renderApp(playExercise(startRun(createLearner(), { kind: 'lesson', lessonId: 1 }), false).data);
+    await renderApp(
+      playExercise(startRun(createLearner(), { kind: 'lesson', lessonId: 1 }), false).data
+    );
     await pressButton('Resume lesson');
     await pressButton('Close');
   }

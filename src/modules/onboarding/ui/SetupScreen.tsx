@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Footer } from '@/components/Footer';
+import { Scene } from '@/components/illustrations/Scene';
 import { ListGroup, ListRow } from '@/components/ListRow';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Screen } from '@/components/Screen';
@@ -13,6 +14,7 @@ import { ScrollArea } from '@/components/ScrollArea';
 import { Stepper } from '@/components/Stepper';
 import { Text } from '@/components/Text';
 import { TopBar } from '@/components/TopBar';
+import { useIsCompactScreen } from '@/components/useIsCompactScreen';
 import { navigateBack } from '@/lib/navigation';
 import { LESSONS } from '@/modules/course/data/outline';
 import { DEFAULT_SETTINGS } from '@/modules/settings/logic/settings';
@@ -84,21 +86,25 @@ function CardsStep({ control }: StepProps) {
 }
 
 function StartStep() {
+  const isCompact = useIsCompactScreen();
   return (
-    <ListGroup>
-      <ListRow
-        icon="leaf"
-        tone="green"
-        title="New to Turkish"
-        subtitle={`Begin with greetings, the first of ${LESSONS.length} short lessons.`}
-      />
-      <ListRow
-        icon="compass"
-        tone="blue"
-        title="Know some already"
-        subtitle="About ten minutes of questions find your level and skip what you know."
-      />
-    </ListGroup>
+    <>
+      {!isCompact && <Scene name="ferry" />}
+      <ListGroup>
+        <ListRow
+          icon="leaf"
+          tone="green"
+          title="New to Turkish"
+          subtitle={`Begin with greetings, the first of ${LESSONS.length} short lessons.`}
+        />
+        <ListRow
+          icon="compass"
+          tone="blue"
+          title="Know some already"
+          subtitle="About ten minutes of questions find your level and skip what you know."
+        />
+      </ListGroup>
+    </>
   );
 }
 

@@ -16,7 +16,7 @@ import { createThemedStyles, useTheme } from '@/lib/theme';
 import { useAppData } from '@/state/store';
 
 const BENEFITS: { icon: IconName; text: string }[] = [
-  { icon: 'footsteps', text: 'A few minutes a day, from A1 to C2' },
+  { icon: 'footsteps', text: 'A few minutes a day, A1 to C2' },
   { icon: 'cloud-offline', text: 'Offline, no account, no ads' },
   { icon: 'bulb', text: 'Every mistake explained' },
 ];
@@ -61,6 +61,11 @@ export function WelcomeScreen() {
       </GradientScrollArea>
       <Footer style={styles.footer}>
         <Button label="Get started" onPress={() => router.navigate('/setup')} />
+        <Button
+          label="Restore my progress"
+          variant="link"
+          onPress={() => router.navigate('/restore')}
+        />
       </Footer>
     </Screen>
   );

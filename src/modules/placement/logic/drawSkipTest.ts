@@ -1,6 +1,6 @@
-import { shuffleItems, type RandomSource } from '@/lib/random';
+import { pickItem, shuffleItems, type RandomSource } from '@/lib/random';
 import { LEVELS, type Level } from '@/modules/course/data/levels';
-import { getExerciseUnitId, listLevelUnits, type UnitOutline } from '@/modules/course/data/outline';
+import { listLevelUnits, type UnitOutline } from '@/modules/course/data/outline';
 import type { Exercise } from '@/modules/course/data/schema';
 import {
   isLevelFinished,
@@ -17,6 +17,8 @@ import {
 } from './rules';
 
 const MAX_UNIT_SHARE = 1 / 3;
+/** The recency of a question that no recent attempt asked. */
+const FRESH = -1;
 
 interface DrawOptions {
   level: Level;
@@ -28,32 +30,32 @@ interface DrawOptions {
 
 interface Draw {
   questions: Exercise[];
-  /** How recently each recent question was asked. Higher is more recent; absent is fresh. */
+  /** How recently each recent question was asked. Higher is more recent. */
   recency: Map<string, number>;
   random: RandomSource;
 }
 
-function isWithinTypeLimits(questions: Exercise[]): boolean {
-  return (
-    questions.filter(isChoice).length <= MAX_CHOICE_COUNT &&
-    questions.filter((question) => !isTyped(question)).length <= TEST_LENGTH - MIN_TYPED_COUNT
-  );
+/** Returns the exercises that can join `questions` without breaking a type limit. */
+function filterByTypeLimits(exercises: Exercise[], questions: Exercise[]): Exercise[] {
+  const untypedCount = questions.length - questions.filter(isTyped).length;
+  if (untypedCount >= TEST_LENGTH - MIN_TYPED_COUNT) return exercises.filter(isTyped);
+  const isChoiceAllowed = questions.filter(isChoice).length < MAX_CHOICE_COUNT;
+  return exercises.filter((exercise) => isChoiceAllowed || !isChoice(exercise));
 }
 
 /** Adds a question from `unit` if the limits allow one. A repeat is the last resort, oldest first. */
 function addQuestion(draw: Draw, unit: UnitOutline, isRepeatAllowed: boolean): boolean {
   const exercises = listEligibleExercises(unit);
-  const drawnCount = draw.questions.filter(({ id }) => getExerciseUnitId(id) === unit.id).length;
-  if (drawnCount + 1 > exercises.length * MAX_UNIT_SHARE) return false;
+  const undrawn = exercises.filter((exercise) => !draw.questions.includes(exercise));
+  if (exercises.length - undrawn.length + 1 > exercises.length * MAX_UNIT_SHARE) return false;
 
-  const getRecency = (exercise: Exercise) => draw.recency.get(exercise.id) ?? -1;
-  const question = shuffleItems(exercises, draw.random)
-    .filter((exercise) => isRepeatAllowed || !draw.recency.has(exercise.id))
-    .sort((first, second) => getRecency(first) - getRecency(second))
-    .find(
-      (exercise) =>
-        !draw.questions.includes(exercise) && isWithinTypeLimits([...draw.questions, exercise])
-    );
+  const candidates = filterByTypeLimits(undrawn, draw.questions);
+  const getRecency = (exercise: Exercise) => draw.recency.get(exercise.id) ?? FRESH;
+  const recency = isRepeatAllowed ? Math.min(...candidates.map(getRecency)) : FRESH;
+  const question = pickItem(
+    candidates.filter((exercise) => getRecency(exercise) === recency),
+    draw.random
+  );
   if (question) draw.questions.push(question);
   return question !== undefined;
 }

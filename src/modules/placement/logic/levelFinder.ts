@@ -68,3 +68,19 @@ export function recommendLevel(finder: FinderAnswers, progress: CourseProgress):
   const level = LEVELS[likelihoods.indexOf(Math.max(...likelihoods)) - 1];
   return level && !isLevelFinished(progress, level) ? level : undefined;
 }
+
+/** Returns the score in each level that was asked about, lowest level first. */
+export function listLevelScores({
+  questionIds,
+  answers,
+}: FinderAnswers): { level: Level; correctCount: number; askedCount: number }[] {
+  const questionLevels = questionIds.map(getQuestionLevel);
+  return LEVELS.filter((level) => questionLevels.includes(level)).map((level) => {
+    const levelAnswers = answers.filter((_, index) => questionLevels[index] === level);
+    return {
+      level,
+      correctCount: levelAnswers.filter((answer) => answer.isCorrect).length,
+      askedCount: levelAnswers.length,
+    };
+  });
+}

@@ -1,5 +1,5 @@
 import { memoizeByReference } from '@/lib/memoize';
-import { shuffleItems, type RandomSource } from '@/lib/random';
+import { pickItem, shuffleItems, type RandomSource } from '@/lib/random';
 import { loadUnitExercises } from '@/modules/course/data/content';
 import type { Level } from '@/modules/course/data/levels';
 import { getExerciseUnitId, listLevelUnits, type UnitOutline } from '@/modules/course/data/outline';
@@ -29,9 +29,10 @@ export function drawSingleQuestion(level: Level, askedIds: string[], random: Ran
     (first, second) => countAsked(first) - countAsked(second)
   );
   for (const unit of units) {
-    const question = shuffleItems(listEligibleExercises(unit), random).find(
+    const candidates = listEligibleExercises(unit).filter(
       (exercise) => !isChoice(exercise) && !askedIds.includes(exercise.id)
     );
+    const question = pickItem(candidates, random);
     if (question) return question.id;
   }
   throw new RangeError(`Level ${level} has no question outside askedIds`);

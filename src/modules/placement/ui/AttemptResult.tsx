@@ -17,6 +17,7 @@ import {
 } from '@/modules/course/logic/progress';
 import { updateAppData, useAppData } from '@/state/store';
 
+import { LevelScoreList } from './LevelScoreList';
 import { ResultHeader } from './ResultHeader';
 import type { Attempt } from '../data/schema';
 import {
@@ -64,47 +65,46 @@ function ResultActions({ attempt, progress }: { attempt: Attempt; progress: Cour
   );
 }
 
+function WeakUnitList({ attempt }: { attempt: Attempt }) {
+  return (
+    <ListGroup>
+      {listWeakUnits(attempt).map(({ unitId, missedCount, askedCount }) => (
+        <ListRow
+          key={unitId}
+          icon="book"
+          tone="blue"
+          title={getUnit(unitId).topic}
+          subtitle={`Unit ${unitId} · missed ${missedCount} of ${askedCount}`}
+          onPress={() => router.navigate(`/guide/${unitId}`)}
+        />
+      ))}
+    </ListGroup>
+  );
+}
+
 export function AttemptResult({ attempt }: { attempt: Attempt }) {
   const progress = useAppData(getCourseProgress);
-  // The finder asks above the learner's level on purpose, so its misses show no weakness.
-  const weakUnits = attempt.kind === 'finder' ? [] : listWeakUnits(attempt);
   const missedCount = listMissedQuestionIds(attempt).length;
+  // The finder asks above the learner's level on purpose, so its misses show no weakness.
+  const hasWeakUnits = attempt.kind !== 'finder' && missedCount > 0;
   const isPass = attempt.kind === 'test' && getVerdict(attempt) === 'pass';
-  const openAnswers = () => router.navigate('/placement/answers');
   return (
     <Screen hasGradientHeader>
       <GradientScrollArea gradient="test">
         <ResultHeader attempt={attempt} progress={progress} />
         <View style={styles.content}>
-          {weakUnits.length > 0 && (
-            <View style={styles.headingRow}>
-              <Text role="heading" variant="heading">
-                Worth another look
-              </Text>
-              <Button label="All answers" variant="link" tone="blue" onPress={openAnswers} />
-            </View>
-          )}
-          <ListGroup>
-            {weakUnits.map(({ unitId, missedCount: unitMissedCount, askedCount }) => (
-              <ListRow
-                key={unitId}
-                icon="book"
-                tone="blue"
-                title={getUnit(unitId).topic}
-                subtitle={`Unit ${unitId} · missed ${unitMissedCount} of ${askedCount}`}
-                onPress={() => router.navigate(`/guide/${unitId}`)}
-              />
-            ))}
-            {weakUnits.length === 0 && (
-              <ListRow
-                icon="list"
-                tone="blue"
-                title="All answers"
-                subtitle="Each one with its explanation"
-                onPress={openAnswers}
-              />
-            )}
-          </ListGroup>
+          <View style={styles.headingRow}>
+            <Text role="heading" variant="heading">
+              {hasWeakUnits ? 'Worth another look' : 'How you did'}
+            </Text>
+            <Button
+              label="All answers"
+              variant="link"
+              tone="blue"
+              onPress={() => router.navigate('/placement/answers')}
+            />
+          </View>
+          {hasWeakUnits ? <WeakUnitList attempt={attempt} /> : <LevelScoreList attempt={attempt} />}
           {isPass && missedCount > 0 && (
             <View style={styles.note}>
               <Icon name="refresh" size={18} color="secondary" />
