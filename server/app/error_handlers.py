@@ -34,7 +34,7 @@ def convert_exception(error: Exception) -> HTTPException:
     return HTTPException(500, "Something went wrong on our side. Try again in a moment.")
 
 
-def handle_exception(request: Request, exception: Exception) -> Response:
+async def handle_exception(request: Request, exception: Exception) -> Response:
     error = convert_exception(exception)
     if "text/html" in request.headers.get("accept", ""):
         return render_page(request, "error.html", error=error)

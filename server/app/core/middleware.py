@@ -17,7 +17,7 @@ SECURITY_HEADERS = {
 
 
 class BodyLimitMiddleware:
-    """Raises from `receive`, so that the 413 has the usual JSON body (Starlette's is plain text)."""
+    """Raises from `receive`, so that the 413 has a JSON body. Starlette's has plain text."""
 
     def __init__(self, app: ASGIApp) -> None:
         self.app = app

@@ -14,6 +14,7 @@ from app.schemas import Schema
 SUMMARY_KEY = ("summary", "summary")
 CALENDAR_WEEKS = 17
 
+HeatLevel = Literal["none", "partial", "met", "doubled"]
 Count = Annotated[int, Field(ge=0, le=1_000_000_000)]
 
 
@@ -33,7 +34,7 @@ class Summary(Schema):
 class CalendarDay:
     date: dt.date
     xp: int
-    intensity: int
+    heat_level: HeatLevel
 
 
 def load_summary(*, sessions: SessionFactory, user_id: UUID) -> Summary | None:
@@ -46,9 +47,12 @@ def load_summary(*, sessions: SessionFactory, user_id: UUID) -> Summary | None:
         return None
 
 
-def get_intensity(xp: int, xp_goal: int) -> int:
-    """Return 0 for no XP, 1 below half of `xp_goal`, 2 below `xp_goal`, and otherwise 3."""
-    return sum([xp > 0, xp * 2 >= xp_goal, xp >= xp_goal])
+def get_heat_level(xp: int, xp_goal: int) -> HeatLevel:
+    if xp >= 2 * xp_goal:
+        return "doubled"
+    if xp >= xp_goal:
+        return "met"
+    return "partial" if xp > 0 else "none"
 
 
 def build_calendar(summary: Summary) -> list[CalendarDay]:
@@ -58,5 +62,5 @@ def build_calendar(summary: Summary) -> list[CalendarDay]:
     for offset in reversed(range(day_count)):
         date = summary.date - dt.timedelta(days=offset)
         xp = summary.xp_by_date.get(date, 0)
-        days.append(CalendarDay(date, xp, get_intensity(xp, summary.xp_goal)))
+        days.append(CalendarDay(date, xp, get_heat_level(xp, summary.xp_goal)))
     return days
