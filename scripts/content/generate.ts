@@ -1,12 +1,13 @@
-/** Writes content/generated from the unit files. With --check, fails if it is out of date instead. */
+/** Writes content/generated from the content files. With --check, fails if it is out of date instead. */
 import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 
+import type { ConversationOutline } from '@/modules/conversation/data/outline';
 import type { UnitTexts } from '@/modules/course/data/content';
 import type { UnitOutline } from '@/modules/course/data/outline';
-import type { Unit } from '@/modules/course/data/schema';
+import type { Conversation, Unit } from '@/modules/course/data/schema';
 
-import { UNITS_DIRECTORY } from './paths';
+import { CONVERSATIONS_DIRECTORY, formatId, UNITS_DIRECTORY } from './paths';
 
 
 const OUTPUT_DIRECTORY = 'content/generated';
@@ -44,14 +45,19 @@ function createLoaderMap(declaration: string, entries: [key: string | number, pa
   return `export const ${declaration} = {\n${lines.join('\n')}\n};\n`;
 }
 
-function createFiles(): Record<string, string> {
+/** Puts each item on its own line, which keeps diffs small. */
+function formatJsonList(items: object[]): string {
+  return `[\n${items.map((item) => JSON.stringify(item)).join(',\n')}\n]\n`;
+}
+
+function createUnitFiles(): Record<string, string> {
   const directoryNames = readdirSync(UNITS_DIRECTORY).filter((name) => /^\d\d$/.test(name)).sort();
   const units = directoryNames.map((name) => JSON.parse(readUnitFile(name, 'unit.json')) as Unit);
   const clipNames = units
     .flatMap((unit) => unit.lessons.flatMap((lesson) => lesson.exercises))
     .flatMap((exercise) => (exercise.type === 'listening' ? [exercise.audio] : []));
   return {
-    'outline.json': `[\n${units.map((unit) => JSON.stringify(createOutline(unit))).join(',\n')}\n]\n`,
+    'outline.json': formatJsonList(units.map(createOutline)),
     ...Object.fromEntries(directoryNames.map((name) => [`texts/${name}.json`, `${JSON.stringify(createTexts(name))}\n`])),
     'loaders.ts': [
       HEADER,
@@ -69,7 +75,25 @@ function createFiles(): Record<string, string> {
   };
 }
 
-for (const [fileName, text] of Object.entries(createFiles())) {
+function readConversationOutline(fileName: string): ConversationOutline {
+  const json = readFileSync(join(CONVERSATIONS_DIRECTORY, fileName), 'utf8');
+  const { id, level, title, setting, icon } = JSON.parse(json) as Conversation;
+  return { id, level, title, setting, icon };
+}
+
+function createConversationFiles(): Record<string, string> {
+  const outlines = readdirSync(CONVERSATIONS_DIRECTORY).filter((name) => /^\d\d\.json$/.test(name)).sort().map(readConversationOutline);
+  return {
+    'conversationOutline.json': formatJsonList(outlines),
+    'conversationLoaders.ts': [
+      HEADER,
+      "import type { Conversation } from '@/modules/course/data/schema';\n",
+      createLoaderMap('conversationLoaders: Record<number, () => Conversation>', outlines.map(({ id }) => [id, `../conversations/${formatId(id)}.json`])),
+    ].join('\n'),
+  };
+}
+
+for (const [fileName, text] of Object.entries({ ...createUnitFiles(), ...createConversationFiles() })) {
   const path = join(OUTPUT_DIRECTORY, fileName);
   if (existsSync(path) && readFileSync(path, 'utf8') === text) continue;
   if (process.argv.includes('--check')) {
