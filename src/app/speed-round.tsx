@@ -1,0 +1,1 @@
+export { SpeedRoundScreen as default } from '@/modules/games/ui/SpeedRoundScreen';
