@@ -54,7 +54,9 @@ test('acceptance 7: meeting the goal cancels today’s reminder and increments t
 test('settings survive a relaunch and move the reminders', async ({ page }) => {
   await openApp(page, createLearner(), '/settings');
   await page.getByRole('switch', { name: 'Haptics' }).click();
+  await pressButton(page, /^New cards/);
   await pressButton(page, 'Fewer new cards');
+  await pressButton(page, 'Done');
   await getReminderSwitch(page).click();
   await pressButton(page, /^Reminder time/);
   await page.getByRole('radio', { name: '08:00' }).click();
@@ -97,8 +99,12 @@ test('a nudge that launches the app opens the course, even before the fonts load
     await page.waitForTimeout(1500);
     await route.continue();
   });
+  await page.addInitScript(() => {
+    Object.defineProperty(globalThis, 'recordingNotifier', {
+      set: (notifier: typeof recordingNotifier) => notifier.simulateTap('nudge'),
+    });
+  });
   await openApp(page, remindedLearner);
-  await page.evaluate(() => recordingNotifier.simulateTap('nudge'));
   await expect(page.getByRole('tab', { name: 'Course' })).toHaveAttribute('aria-selected', 'true');
 });
 

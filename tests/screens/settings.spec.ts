@@ -10,6 +10,9 @@ test('settings and its sheets', async ({ page }) => {
   await pressButton(page, /^Daily goal/);
   await inspectScreen(page, 'settings-goal');
   await pressButton(page, 'Done');
+  await pressButton(page, /^New cards/);
+  await inspectScreen(page, 'settings-new-cards');
+  await pressButton(page, 'Done');
   await pressButton(page, /^Card direction/);
   await inspectScreen(page, 'settings-direction');
   await pressButton(page, 'Done');

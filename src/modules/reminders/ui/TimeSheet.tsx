@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
-import { FilterChip } from '@/components/FilterChip';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { useAnnouncement } from '@/components/useAnnouncement';
+import { PresetChips } from '@/modules/settings/ui/PresetChips';
 
 import { splitClockTime, stepClockTime, type ClockField } from '../logic/clockTime';
 
@@ -59,17 +59,7 @@ export function TimeSheet({ initialTime, onSave, onClose }: TimeSheetProps) {
         </Text>
         <FieldStepper field="minute" time={time} onChange={setTime} />
       </View>
-      <View role="radiogroup" accessibilityLabel="Suggested times" style={styles.presets}>
-        {PRESET_TIMES.map((preset) => (
-          <FilterChip
-            key={preset}
-            label={preset}
-            isSelected={preset === time}
-            onPress={() => setTime(preset)}
-            style={styles.preset}
-          />
-        ))}
-      </View>
+      <PresetChips label="Suggested times" presets={PRESET_TIMES} value={time} onChange={setTime} />
       <Button label="Save" onPress={() => onSave(time)} hasTapGuard />
       <Button label="Cancel" variant="link" onPress={onClose} hasTapGuard />
     </BottomSheet>
@@ -79,6 +69,4 @@ export function TimeSheet({ initialTime, onSave, onClose }: TimeSheetProps) {
 const styles = StyleSheet.create({
   clock: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
   field: { minWidth: 80, alignItems: 'center', gap: 4 },
-  presets: { flexDirection: 'row', gap: 8, marginVertical: 8 },
-  preset: { flex: 1, paddingHorizontal: 0 },
 });

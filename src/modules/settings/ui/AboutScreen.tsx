@@ -6,9 +6,9 @@ import { Logo } from '@/components/Logo';
 import { Text } from '@/components/Text';
 import type { Tone } from '@/lib/theme';
 
-import { APP_VERSION, CREDIT_ITEMS, PRIVACY_ITEMS, type AboutItem } from '../data/about';
 import { Section } from './Section';
 import { SectionScreen } from './SectionScreen';
+import { APP_VERSION, CREDIT_ITEMS, PRIVACY_ITEMS, type AboutItem } from '../data/about';
 
 function ItemList({ items, tone }: { items: AboutItem[]; tone: Tone }) {
   return (
@@ -29,7 +29,7 @@ export function AboutScreen() {
           Adım
         </Text>
         <Text color="white" isCentered>
-          It means both “step” and “my name”.
+          Turkish, one step at a time
         </Text>
         <Text variant="label" color="white">
           Version {APP_VERSION}

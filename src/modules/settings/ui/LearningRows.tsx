@@ -1,13 +1,18 @@
-import { ListGroup, ListRow } from '@/components/ListRow';
+import { StyleSheet, View } from 'react-native';
+
+import { ListGroup } from '@/components/ListRow';
 import { Stepper } from '@/components/Stepper';
 import { SwitchRow } from '@/components/SwitchRow';
 import { NEW_PER_DAY_RANGE, type Settings } from '@/state/schema';
 import { updateAppData, useAppData } from '@/state/store';
 
+import { ChoiceGroup, DIRECTION_CHOICES, XP_GOAL_CHOICES } from './ChoiceGroup';
+import { PresetChips } from './PresetChips';
+import { SheetRow } from './SheetRow';
 import { getSettings, putSetting } from '../logic/settings';
 import { setXpGoal } from '../logic/xpGoal';
-import { DIRECTION_CHOICES, XP_GOAL_CHOICES } from './ChoiceGroup';
-import { ChoiceRow } from './ChoiceRow';
+
+const NEW_PER_DAY_PRESETS = [5, 10, 20, 30];
 
 function saveSetting<Name extends keyof Settings>(name: Name, value: Settings[Name]): void {
   updateAppData((data, now) => putSetting(data, name, value, now));
@@ -15,41 +20,59 @@ function saveSetting<Name extends keyof Settings>(name: Name, value: Settings[Na
 
 export function LearningRows() {
   const { xpGoal, newPerDay, direction, haptics } = useAppData(getSettings);
+  const saveNewPerDay = (value: number) => saveSetting('newPerDay', value);
   return (
     <ListGroup>
-      <ChoiceRow
+      <SheetRow
         icon="flash"
         tone="amber"
-        label="Daily goal"
+        title="Daily goal"
         subtitle={`${xpGoal} XP a day`}
-        explanation="It counts from today. Earlier days stay as they are."
-        choices={XP_GOAL_CHOICES}
-        value={xpGoal}
-        onChange={(value) => updateAppData((data, now) => setXpGoal(data, value, now))}
-      />
-      <ListRow
+        explanation="Earlier days stay as they are."
+      >
+        <ChoiceGroup
+          label="Daily goal"
+          choices={XP_GOAL_CHOICES}
+          value={xpGoal}
+          onChange={(value) => updateAppData((data, now) => setXpGoal(data, value, now))}
+        />
+      </SheetRow>
+      <SheetRow
         icon="albums"
         tone="blue"
-        title="New cards a day"
-        trailing={
+        title="New cards"
+        subtitle={`${newPerDay} a day`}
+        explanation="How many to add each day. Choose 0 to review only the cards you have met."
+      >
+        <View style={styles.stepper}>
           <Stepper
             noun="new cards"
             {...NEW_PER_DAY_RANGE}
             value={newPerDay}
-            onChange={(value) => saveSetting('newPerDay', value)}
+            onChange={saveNewPerDay}
           />
-        }
-      />
-      <ChoiceRow
+        </View>
+        <PresetChips
+          label="Suggested amounts"
+          presets={NEW_PER_DAY_PRESETS}
+          value={newPerDay}
+          onChange={saveNewPerDay}
+        />
+      </SheetRow>
+      <SheetRow
         icon="swap-horizontal"
         tone="blue"
-        label="Card direction"
+        title="Card direction"
         subtitle={DIRECTION_CHOICES.find((choice) => choice.value === direction)?.label}
         explanation="Each direction keeps its own progress."
-        choices={DIRECTION_CHOICES}
-        value={direction}
-        onChange={(value) => saveSetting('direction', value)}
-      />
+      >
+        <ChoiceGroup
+          label="Card direction"
+          choices={DIRECTION_CHOICES}
+          value={direction}
+          onChange={(value) => saveSetting('direction', value)}
+        />
+      </SheetRow>
       <SwitchRow
         icon="pulse"
         tone="violet"
@@ -61,3 +84,5 @@ export function LearningRows() {
     </ListGroup>
   );
 }
+
+const styles = StyleSheet.create({ stepper: { alignItems: 'center', marginVertical: 8 } });

@@ -5,10 +5,10 @@ import { BackupRows } from '@/modules/backup/ui/BackupRows';
 import { ReminderRows } from '@/modules/reminders/ui/ReminderRows';
 import { ProfileRow } from '@/modules/sync/ui/ProfileRow';
 
-import { APP_VERSION } from '../data/about';
 import { LearningRows } from './LearningRows';
 import { Section } from './Section';
 import { SectionScreen } from './SectionScreen';
+import { APP_VERSION } from '../data/about';
 
 export function SettingsScreen() {
   return (

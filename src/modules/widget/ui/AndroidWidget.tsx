@@ -9,8 +9,8 @@ import {
 
 import { createStarPath } from '@/lib/starPath';
 
-import type { WidgetContent } from '../logic/timeline';
 import { createWidgetProps, type WidgetPalette, type WidgetProps } from './widgetProps';
+import type { WidgetContent } from '../logic/timeline';
 
 /** The width in dp from which the example sentence fits beside the word. */
 const WIDE_LAYOUT_MIN_WIDTH = 250;
