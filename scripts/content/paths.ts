@@ -3,6 +3,7 @@ export const UNITS_DIRECTORY = 'content/units';
 export const CONVERSATIONS_DIRECTORY = 'content/conversations';
 export const AUDIO_DIRECTORY = 'content/audio';
 export const WORDS_FILE = 'content/words.json';
+export const ACHIEVEMENTS_FILE = 'content/achievements.json';
 export const ALLOWLIST_FILE = 'content/allowlist.txt';
 
 export function formatId(id: number): string {

@@ -1,3 +1,4 @@
+import { checkAchievements } from './checks/achievements';
 import { checkAnswers } from './checks/answers';
 import { checkAudio } from './checks/audio';
 import { checkConversations } from './checks/conversations';
@@ -48,6 +49,7 @@ export function runAllChecks(content: Content, isSpelledCorrectly: SpellChecker)
     ...checkAudio(content.units, content.audioFileNames),
     ...checkWords(content.words),
     ...checkConversations(content.conversations),
+    ...checkAchievements(content),
     ...checkSpelling(content, isSpelledCorrectly),
   ];
 }

@@ -1,4 +1,4 @@
-import type { Conversation, Unit, Word } from '@/modules/course/data/schema';
+import type { Achievement, Conversation, Unit, Word } from '@/modules/course/data/schema';
 
 export interface Problem {
   /** Relative to the repository root. */
@@ -25,6 +25,7 @@ export interface Content {
   units: LoadedUnit[];
   words: Word[];
   conversations: LoadedConversation[];
+  achievements: Achievement[];
   audioFileNames: string[];
   allowlist: string[];
 }

@@ -8,7 +8,7 @@ import { createConversation, createLesson, createNode, createUnit, joinMessages 
 const isSpelledCorrectly = createSpellChecker(process.cwd());
 
 function getMessages(overrides: Partial<Content>): string {
-  const content = { units: [], words: [], conversations: [], audioFileNames: [], allowlist: [] };
+  const content = { units: [], words: [], conversations: [], achievements: [], audioFileNames: [], allowlist: [] };
   return joinMessages(checkSpelling({ ...content, ...overrides }, isSpelledCorrectly));
 }
 

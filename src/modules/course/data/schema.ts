@@ -172,6 +172,33 @@ export const conversationSchema = z.strictObject({
   ),
 });
 
+export const achievementSchema = z.strictObject({
+  /** Learners' records refer to it, so it never changes once released. */
+  id: z.string().regex(/^[a-z0-9-]+$/),
+  title: text.max(14),
+  description: text.max(60),
+  /** An Ionicons glyph name. */
+  icon: text,
+  /** The achievement unlocks when the metric reaches the threshold. */
+  rule: z.strictObject({
+    metric: z.enum([
+      'lessonsPlayed',
+      'perfectLessons',
+      'reviewsPassed',
+      'bestStreak',
+      'totalXp',
+      'bestDayXp',
+      'wordsMet',
+      'cardsReviewed',
+      'missedItemsFixed',
+      'speedRoundsPlayed',
+      'speedRoundBest',
+      'conversationsFinished',
+    ]),
+    threshold: z.int().min(1),
+  }),
+});
+
 export type SceneName = (typeof SCENE_NAMES)[number];
 export type Language = z.infer<typeof language>;
 export type Exercise = z.infer<typeof exerciseSchema>;
@@ -181,3 +208,5 @@ export type Lesson = z.infer<typeof lessonSchema>;
 export type Unit = z.infer<typeof unitSchema>;
 export type Word = z.infer<typeof wordSchema>;
 export type Conversation = z.infer<typeof conversationSchema>;
+export type Achievement = z.infer<typeof achievementSchema>;
+export type AchievementMetric = Achievement['rule']['metric'];

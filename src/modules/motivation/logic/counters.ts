@@ -1,7 +1,12 @@
 import { getDeviceRecordId, listRecordData, putRecords } from '@/state/records';
 import type { AppData } from '@/state/schema';
 
-export type CounterName = 'missedItemsFixed';
+export type CounterName =
+  | 'missedItemsFixed'
+  | 'speedRoundsPlayed'
+  | 'speedRoundBest'
+  /** Finished runs of the conversation with this id. */
+  | `conversation${number}`;
 
 function listCounterValues(data: AppData, name: CounterName): number[] {
   return listRecordData(data.counters)
@@ -17,4 +22,23 @@ export function incrementCounter(data: AppData, name: CounterName, now: Date): A
   const recordId = getDeviceRecordId(data, name);
   const value = (data.counters[recordId]?.data.value ?? 0) + 1;
   return putRecords(data, 'counters', { [recordId]: { name, value } }, now);
+}
+
+export function getCounterBest(data: AppData, name: CounterName): number {
+  return Math.max(0, ...listCounterValues(data, name));
+}
+
+/** Stores `value` if it beats this device's best. */
+export function raiseCounter(data: AppData, name: CounterName, value: number, now: Date): AppData {
+  const recordId = getDeviceRecordId(data, name);
+  if (value <= (data.counters[recordId]?.data.value ?? 0)) return data;
+  return putRecords(data, 'counters', { [recordId]: { name, value } }, now);
+}
+
+/** Counts the different conversations that have been finished on any device. */
+export function countFinishedConversations(data: AppData): number {
+  const counters = listRecordData(data.counters).filter(
+    ({ name, value }) => value > 0 && /^conversation\d+$/.test(name)
+  );
+  return new Set(counters.map(({ name }) => name)).size;
 }

@@ -43,3 +43,21 @@ export function getDayTotals(data: AppData, date: LocalDate, today: LocalDate): 
 export function isGoalMet(log: DayLog): boolean {
   return log.xp >= log.goal;
 }
+
+const summarizeDayLogs = memoizeByReference((dayLogs: AppData['dayLogs']) => {
+  const totals = { xp: 0, cardsReviewed: 0, bestDayXp: 0 };
+  for (const log of sumDayLogs(dayLogs).values()) {
+    totals.xp += log.xp;
+    totals.cardsReviewed += log.cardsReviewed;
+    totals.bestDayXp = Math.max(totals.bestDayXp, log.xp);
+  }
+  return totals;
+});
+
+export function getLifetimeTotals(data: AppData) {
+  return summarizeDayLogs(data.dayLogs);
+}
+
+export function getTotalXp(data: AppData): number {
+  return getLifetimeTotals(data).xp;
+}

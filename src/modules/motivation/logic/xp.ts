@@ -3,6 +3,7 @@ import { getSettings } from '@/modules/settings/logic/settings';
 import { getDeviceRecordId, putRecords } from '@/state/records';
 import type { AppData } from '@/state/schema';
 
+import { unlockAchievements } from './achievements';
 import { createEmptyDayLog } from './days';
 
 /** Amounts to add to a day log. An undo passes negative amounts and the original `date`. */
@@ -14,7 +15,10 @@ export interface XpEvent {
   date?: LocalDate;
 }
 
-/** The one way that XP changes. Apply it last in a transition, after the records it rewards. */
+/**
+ * The one way that XP changes. It also unlocks achievements, so apply it last in a transition,
+ * after the records that it rewards.
+ */
 export function applyXpEvent(data: AppData, event: XpEvent, now: Date): AppData {
   const today = toLocalDate(now);
   const date = event.date ?? today;
@@ -31,5 +35,5 @@ export function applyXpEvent(data: AppData, event: XpEvent, now: Date): AppData 
     newCardsIntroduced: addAmount('newCardsIntroduced'),
     goal: date === today ? xpGoal : log.goal,
   };
-  return putRecords(data, 'dayLogs', { [recordId]: updatedLog }, now);
+  return unlockAchievements(putRecords(data, 'dayLogs', { [recordId]: updatedLog }, now), now);
 }

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { fontAssets } from '@/lib/fonts';
 import { useTheme } from '@/lib/theme';
+import { CelebrationOverlay } from '@/modules/motivation/ui/CelebrationOverlay';
 
 import { LaunchProblemView } from './LaunchProblemView';
 import { SaveFailureBanner } from './SaveFailureBanner';
@@ -28,9 +29,12 @@ export function RootLayout() {
   return (
     <View style={styles.root}>
       <SaveFailureBanner>
-        <Stack
-          screenOptions={{ headerShown: false, contentStyle: { backgroundColor: theme.page } }}
-        />
+        <View style={styles.root}>
+          <Stack
+            screenOptions={{ headerShown: false, contentStyle: { backgroundColor: theme.page } }}
+          />
+          <CelebrationOverlay />
+        </View>
       </SaveFailureBanner>
     </View>
   );
