@@ -1,0 +1,48 @@
+import createClient, { type Client } from 'openapi-fetch';
+
+import type { paths } from './generated/schema';
+
+export const REQUEST_TIMEOUT_MS = 15_000;
+
+/** The server answered with a status outside 2xx. */
+export class ApiError extends Error {
+  readonly status: number;
+
+  constructor(status: number) {
+    super(`The server answered with status ${status}`);
+    this.status = status;
+  }
+}
+
+/** No usable response arrived within `REQUEST_TIMEOUT_MS`. The server may have acted on the request. */
+export class NetworkError extends Error {}
+
+export function isUnauthorized(error: unknown): boolean {
+  return error instanceof ApiError && error.status === 401;
+}
+
+/** Returns the server's address without a final slash, or undefined in a build that has none. */
+export function getApiUrl(): string | undefined {
+  return process.env.EXPO_PUBLIC_API_URL?.replace(/\/+$/, '') || undefined;
+}
+
+/** Sends one request and returns its body. Throws `ApiError` or `NetworkError`. */
+export async function callApi<Body>(
+  sendRequest: (client: Client<paths>) => Promise<{ data?: Body; response: Response }>,
+  token?: string
+): Promise<Body | undefined> {
+  const controller = new AbortController();
+  const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+  const client = createClient<paths>({
+    baseUrl: getApiUrl(),
+    headers: token ? { Authorization: `Bearer ${token}` } : {},
+    signal: controller.signal,
+  });
+  const { data, response } = await sendRequest(client)
+    .catch((cause: unknown) => {
+      throw new NetworkError('The request failed or timed out', { cause });
+    })
+    .finally(() => clearTimeout(timer));
+  if (!response.ok) throw new ApiError(response.status);
+  return data;
+}
