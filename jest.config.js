@@ -1,4 +1,4 @@
-const { transformIgnorePatterns } = require('jest-expo/ios/jest-preset');
+const { transform, transformIgnorePatterns } = require('jest-expo/ios/jest-preset');
 
 const moduleNameMapper = {
   '^@/(.*)$': '<rootDir>/src/$1',
@@ -6,6 +6,8 @@ const moduleNameMapper = {
   '^@tests/(.*)$': '<rootDir>/tests/$1',
 };
 const roots = ['<rootDir>/src', '<rootDir>/scripts', '<rootDir>/dev', '<rootDir>/tests'];
+/** Packages that ship only as ES modules: FlashList and msw's dependencies. */
+const esmPackages = ['@shopify/flash-list', '@open-draft', 'rettime', 'until-async'];
 
 /** Screen tests (`*.test.tsx`) run once for each platform. */
 function createScreenProject(platform) {
@@ -17,8 +19,9 @@ function createScreenProject(platform) {
     moduleNameMapper,
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFilesAfterEnv: ['<rootDir>/tests/support/setupScreenTests.ts'],
+    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [
-      transformIgnorePatterns[0].replace('(?!(', '(?!(@shopify/flash-list|'),
+      transformIgnorePatterns[0].replace('(?!(', `(?!(${esmPackages.join('|')}|`),
       ...transformIgnorePatterns.slice(1),
     ],
   };
@@ -27,7 +30,15 @@ function createScreenProject(platform) {
 module.exports = {
   testTimeout: 60_000,
   projects: [
-    { displayName: 'logic', roots, testMatch: ['**/*.test.ts'], moduleNameMapper },
+    {
+      displayName: 'logic',
+      roots,
+      testMatch: ['**/*.test.ts'],
+      moduleNameMapper,
+      // babel-preset-expo reads `process.env.EXPO_PUBLIC_*` through this ES module.
+      transformIgnorePatterns: ['/node_modules/(?!expo/virtual/)'],
+      testEnvironment: '<rootDir>/tests/support/timeZoneEnvironment.js',
+    },
     createScreenProject('ios'),
     createScreenProject('android'),
   ],

@@ -32,13 +32,19 @@ export async function callApi<Body>(
   token?: string
 ): Promise<Body | undefined> {
   const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+  let timer: ReturnType<typeof setTimeout>;
+  const timeout = new Promise<never>((_resolve, reject) => {
+    timer = setTimeout(() => {
+      reject(new Error(`No response within ${REQUEST_TIMEOUT_MS} ms`));
+      controller.abort();
+    }, REQUEST_TIMEOUT_MS);
+  });
   const client = createClient<paths>({
     baseUrl: getApiUrl(),
     headers: token ? { Authorization: `Bearer ${token}` } : {},
     signal: controller.signal,
   });
-  const { data, response } = await sendRequest(client)
+  const { data, response } = await Promise.race([sendRequest(client), timeout])
     .catch((cause: unknown) => {
       throw new NetworkError('The request failed or timed out', { cause });
     })

@@ -11,6 +11,7 @@ import { deleteToken, readToken, storeToken } from './tokenStore';
 export type Account = Credentials & { email: string };
 /** What happens to this device's progress at sign-in. */
 export type ProgressChoice = 'merge' | 'replace';
+export type DeletionOutcome = 'deleted' | 'expired';
 
 export async function signIn(
   secureStore: SecureStore,
@@ -30,7 +31,7 @@ export async function signOut(secureStore: SecureStore): Promise<void> {
 }
 
 /** Removes the server's data and keeps the device's. Without a valid token it only expires the session. */
-export async function deleteProfile(secureStore: SecureStore): Promise<'deleted' | 'expired'> {
+export async function deleteProfile(secureStore: SecureStore): Promise<DeletionOutcome> {
   try {
     const token = await readToken(secureStore, useAppData.getState().sync.userId);
     if (token) {

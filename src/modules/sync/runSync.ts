@@ -20,13 +20,7 @@ export interface SyncEnvironment {
 
 /** `cancelled` means that there is no session, or that it or the data was replaced meanwhile. */
 export type SyncOutcome =
-  | 'synced'
-  | 'recordsRejected'
-  | 'unreachable'
-  | 'refused'
-  | 'notStored'
-  | 'expired'
-  | 'cancelled';
+  'synced' | 'recordsRejected' | 'unreachable' | 'refused' | 'notStored' | 'expired' | 'cancelled';
 
 /** Uploads the queue and downloads what is new, then uploads the summary. Run one at a time. */
 export async function runSync(environment: SyncEnvironment): Promise<SyncOutcome> {

@@ -5,8 +5,13 @@ import { recordDataSchemas, settingsSchema, timestamp } from '@/state/schema';
 
 export const BACKUP_SCHEMA_VERSION = 1;
 
-/** An ISO 8601 datetime in the file, and milliseconds since the epoch once parsed. */
-const datetime = z.iso.datetime({ offset: true }).transform(Date.parse).pipe(timestamp);
+/** RFC 3339 in the file, which allows a space for the `T`. Milliseconds since the epoch once parsed. */
+const datetime = z
+  .string()
+  .overwrite((text) => text.replace(' ', 'T'))
+  .pipe(z.iso.datetime({ offset: true }))
+  .transform(Date.parse)
+  .pipe(timestamp);
 const recordFields = { id: z.string().optional(), updatedAt: datetime.optional() };
 
 const { lessonResults, reviewResults, missedItems, cards, dayLogs, counters } = recordDataSchemas;
@@ -22,6 +27,7 @@ export const backupFileSchema = z.object({
   lessonProgress: z.array(
     lessonResults.extend({
       ...recordFields,
+      bestAccuracy: lessonResults.shape.bestAccuracy.unwrap(),
       status: z.enum(['locked', 'available', 'done']),
       completedAt: datetime.nullish(),
     })

@@ -47,7 +47,9 @@ function collectRecords<Type extends RecordType>(
 function listSettingEntries({ settings, settingsUpdatedAt }: ParsedBackupFile) {
   return settingsSchema
     .keyof()
-    .options.filter((name) => name in settingsUpdatedAt || settings[name] !== DEFAULT_SETTINGS[name])
+    .options.filter(
+      (name) => name in settingsUpdatedAt || settings[name] !== DEFAULT_SETTINGS[name]
+    )
     .map((name) => ({ name, value: settings[name], updatedAt: settingsUpdatedAt[name] }));
 }
 
@@ -95,7 +97,9 @@ export function parseBackup(text: string): Backup {
   const json: unknown = JSON.parse(text.replace(BYTE_ORDER_MARK, ''));
   const newerFile = newerFileSchema.safeParse(json).data;
   if (newerFile) {
-    throw new NewerBackupError(`Backup schema ${newerFile.schema} exceeds ${BACKUP_SCHEMA_VERSION}`);
+    throw new NewerBackupError(
+      `Backup schema ${newerFile.schema} exceeds ${BACKUP_SCHEMA_VERSION}`
+    );
   }
   const file = backupFileSchema.parse(json);
   return {

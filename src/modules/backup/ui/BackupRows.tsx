@@ -29,7 +29,11 @@ export function BackupRows() {
       </ListGroup>
       {isExporting && <ExportSheet onClose={() => setIsExporting(false)} />}
       {pickResult && (
-        <ImportSheet pickResult={pickResult} onClose={clearPickResult} onImported={clearPickResult} />
+        <ImportSheet
+          pickResult={pickResult}
+          onClose={clearPickResult}
+          onImported={clearPickResult}
+        />
       )}
     </>
   );

@@ -106,7 +106,8 @@ export function ImportSheet({ pickResult, onClose, onImported }: ImportSheetProp
   const [step, setStep] = useState<'asking' | 'storing' | 'stored' | 'notStored'>('asking');
 
   if ('problem' in pickResult || step === 'notStored') {
-    const { title, message } = PROBLEM_TEXTS['problem' in pickResult ? pickResult.problem : 'notStored'];
+    const { title, message } =
+      PROBLEM_TEXTS['problem' in pickResult ? pickResult.problem : 'notStored'];
     return (
       <SheetLayout
         icon="alert-circle"

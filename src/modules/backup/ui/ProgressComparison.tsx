@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/Text';
 import { createThemedStyles } from '@/lib/theme';
+import { formatNumber } from '@/modules/motivation/ui/format';
 import type { ProgressSummary } from '@/modules/sync/logic/summary';
 
 const ROWS = [
@@ -42,7 +43,7 @@ export function ProgressComparison({ columns }: ProgressComparisonProps) {
           </Text>
           {columns.map(({ title, summary }, index) => (
             <Text key={title} variant="strong" color={getColor(index)} style={styles.cell}>
-              {summary[field].toLocaleString('en-GB')}
+              {formatNumber(summary[field])}
             </Text>
           ))}
         </View>
@@ -52,7 +53,12 @@ export function ProgressComparison({ columns }: ProgressComparisonProps) {
 }
 
 const useStyles = createThemedStyles((theme) => ({
-  table: { paddingHorizontal: 14, paddingVertical: 2, borderRadius: 16, backgroundColor: theme.page },
+  table: {
+    paddingHorizontal: 14,
+    paddingVertical: 2,
+    borderRadius: 16,
+    backgroundColor: theme.page,
+  },
   row: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingVertical: 6 },
   dividedRow: { borderTopWidth: 1, borderTopColor: theme.border },
   label: { flex: 4 },

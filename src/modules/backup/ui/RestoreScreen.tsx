@@ -28,7 +28,7 @@ export function RestoreScreen() {
         icon="refresh"
         tone="green"
         title="Welcome back"
-        message="Bring back your lessons, cards and streak."
+        message="Restore your lessons, cards and streak, and carry on where you left off."
       >
         <View style={[styles.options, { marginBottom: insets.bottom }]}>
           <ListGroup>
@@ -36,7 +36,7 @@ export function RestoreScreen() {
               icon="document-text"
               tone="violet"
               title="From a backup file"
-              subtitle="Choose a file you exported"
+              subtitle="One that you exported"
               onPress={openPicker}
             />
             {getApiUrl() !== undefined && (

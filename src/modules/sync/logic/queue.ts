@@ -22,7 +22,12 @@ export function createBatch(data: AppData, excludedKeys: ReadonlySet<string>): W
   for (const type of RECORD_TYPES) {
     for (const [id, record] of Object.entries(data[type])) {
       if (!record.isQueued || excludedKeys.has(getRecordKey({ type, id }))) continue;
-      batch.push({ type, id, updatedAt: new Date(record.updatedAt).toISOString(), data: record.data });
+      batch.push({
+        type,
+        id,
+        updatedAt: new Date(record.updatedAt).toISOString(),
+        data: record.data,
+      });
       if (batch.length === MAX_BATCH_SIZE) return batch;
     }
   }

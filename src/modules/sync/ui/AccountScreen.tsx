@@ -14,6 +14,7 @@ import { IconBadge } from '@/components/IconBadge';
 import { ListGroup, ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
 import { Star } from '@/components/Star';
+import { StatTile } from '@/components/StatTile';
 import { Text } from '@/components/Text';
 import { useAnnouncement } from '@/components/useAnnouncement';
 import { useIsCompactScreen } from '@/components/useIsCompactScreen';
@@ -21,26 +22,29 @@ import { fixedColors } from '@/lib/theme';
 import { useAppData } from '@/state/store';
 import { useToday } from '@/state/today';
 
-import { signOut } from '../account';
+import { signOut, type DeletionOutcome } from '../account';
 import { requestSync, useSyncStatus } from '../syncStatus';
 import { DeleteProfileSheet } from './DeleteProfileSheet';
 import { GradientTopBar } from './GradientTopBar';
 import { describeLastSync, describeSyncStatus } from './syncTexts';
 import { countQueuedRecords } from '../logic/queue';
+import { summarizeProgress } from '../logic/summary';
 
 interface AccountScreenProps {
   websiteUrl: string;
-  onDeleted: () => void;
+  onDeletionFinished: (outcome: DeletionOutcome) => void;
   /** Given when the learner signed in during onboarding and needs a way into the app. */
   onContinue?: () => void;
 }
 
-export function AccountScreen({ websiteUrl, onDeleted, onContinue }: AccountScreenProps) {
+export function AccountScreen({ websiteUrl, onDeletionFinished, onContinue }: AccountScreenProps) {
   const { secureStore } = useAdapters();
   const isCompact = useIsCompactScreen();
   const today = useToday();
-  const { email, lastSyncAt } = useAppData((data) => data.sync);
-  const queuedCount = useAppData(countQueuedRecords);
+  const data = useAppData();
+  const { email, lastSyncAt } = data.sync;
+  const queuedCount = countQueuedRecords(data);
+  const { streak, lessonCount, wordCount } = summarizeProgress(data, today);
   const status = useSyncStatus();
   const [openSheet, setOpenSheet] = useState<'signOut' | 'delete'>();
   const closeSheet = () => setOpenSheet(undefined);
@@ -78,16 +82,31 @@ export function AccountScreen({ websiteUrl, onDeleted, onContinue }: AccountScre
             </View>
             <Text color="secondary">{message}</Text>
           </Card>
+          <View style={styles.stats}>
+            <StatTile icon="flame" tone="amber" label="Day streak" value={streak} />
+            <StatTile icon="book" tone="green" label="Lessons" value={lessonCount} />
+            <StatTile icon="albums" tone="blue" label="Words" value={wordCount} />
+          </View>
           <ListGroup>
             <ListRow
               icon="globe-outline"
               tone="blue"
               title="Progress page"
-              subtitle="See your progress on the web"
+              subtitle="Opens in your browser"
               onPress={() => void openURL(websiteUrl)}
             />
-            <ListRow icon="log-out-outline" tone="amber" title="Sign out" onPress={() => setOpenSheet('signOut')} />
-            <ListRow icon="trash-outline" tone="red" title="Delete profile" onPress={() => setOpenSheet('delete')} />
+            <ListRow
+              icon="log-out-outline"
+              tone="amber"
+              title="Sign out"
+              onPress={() => setOpenSheet('signOut')}
+            />
+            <ListRow
+              icon="trash-outline"
+              tone="red"
+              title="Delete profile"
+              onPress={() => setOpenSheet('delete')}
+            />
           </ListGroup>
         </View>
       </GradientScrollArea>
@@ -111,12 +130,17 @@ export function AccountScreen({ websiteUrl, onDeleted, onContinue }: AccountScre
               ? 'Your progress stays on this phone. Your latest changes will reach your profile when you sign in again.'
               : 'Your progress stays on this phone and in your profile.'
           }
-          primaryAction={{ label: 'Sign out of this phone', onPress: () => void signOut(secureStore) }}
+          primaryAction={{
+            label: 'Sign out of this phone',
+            onPress: () => void signOut(secureStore),
+          }}
           secondaryAction={{ label: 'Stay signed in', onPress: closeSheet }}
           onDismiss={closeSheet}
         />
       )}
-      {openSheet === 'delete' && <DeleteProfileSheet onDeleted={onDeleted} onClose={closeSheet} />}
+      {openSheet === 'delete' && (
+        <DeleteProfileSheet onFinished={onDeletionFinished} onClose={closeSheet} />
+      )}
     </Screen>
   );
 }
@@ -129,4 +153,5 @@ const styles = StyleSheet.create({
   statusCard: { gap: 12 },
   statusRow: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   statusText: { flex: 1 },
+  stats: { flexDirection: 'row', gap: 10 },
 });

@@ -59,7 +59,12 @@ export function AuthScreen({ initialNotice }: { initialNotice?: NoticeProps }) {
           {!isKeyboardVisible && (
             <View style={[styles.intro, !isCompact && styles.tallIntro]}>
               {!isCompact && <Logo size={72} />}
-              <Text role="heading" variant={isCompact ? 'heading' : 'title'} color="white" isCentered>
+              <Text
+                role="heading"
+                variant={isCompact ? 'heading' : 'title'}
+                color="white"
+                isCentered
+              >
                 {title}
               </Text>
               <Text variant={isCompact ? 'secondary' : 'body'} color="white" isCentered>
@@ -85,7 +90,11 @@ export function AuthScreen({ initialNotice }: { initialNotice?: NoticeProps }) {
                 control={control}
                 name="password"
                 label="Password"
-                placeholder={mode === 'signUp' ? `${PASSWORD_LENGTH_RANGE.minimum} characters or more` : undefined}
+                placeholder={
+                  mode === 'signUp'
+                    ? `${PASSWORD_LENGTH_RANGE.minimum} characters or more`
+                    : undefined
+                }
                 autoComplete={mode === 'signUp' ? 'new-password' : 'current-password'}
                 enterKeyHint="go"
                 onSubmitEditing={submitForm}
@@ -94,15 +103,32 @@ export function AuthScreen({ initialNotice }: { initialNotice?: NoticeProps }) {
             <View style={styles.actions}>
               <Button label={submitLabel} isBusy={form.isSubmitting} onPress={submitForm} />
               {mode === 'signIn' ? (
-                <Button label="Forgotten your password?" variant="link" onPress={() => changeMode('resetPassword')} />
+                <Button
+                  label="Forgotten your password?"
+                  variant="link"
+                  onPress={() => changeMode('resetPassword')}
+                />
               ) : (
-                <Button label="Back to sign in" variant="link" onPress={() => changeMode('signIn')} />
+                <Button
+                  label="Back to sign in"
+                  variant="link"
+                  onPress={() => changeMode('signIn')}
+                />
               )}
               {mode === 'signIn' && hasOnboarded && (
-                <Button label="Create a profile" variant="outline" onPress={() => changeMode('signUp')} />
+                <Button
+                  label="Create a profile"
+                  variant="outline"
+                  onPress={() => changeMode('signUp')}
+                />
               )}
               {mode === 'signIn' && isExpired && (
-                <Button label="Stop syncing" variant="link" tone="red" onPress={() => void signOut(secureStore)} />
+                <Button
+                  label="Stop syncing"
+                  variant="link"
+                  tone="red"
+                  onPress={() => void signOut(secureStore)}
+                />
               )}
             </View>
           </Card>
@@ -114,7 +140,10 @@ export function AuthScreen({ initialNotice }: { initialNotice?: NoticeProps }) {
           tone="amber"
           title="This is a different profile"
           message={`Add this phone’s progress to ${form.pendingAccount.email}, or erase it here and use only what that profile holds?`}
-          primaryAction={{ label: 'Add to this profile', onPress: () => resolvePendingAccount('merge') }}
+          primaryAction={{
+            label: 'Add to this profile',
+            onPress: () => resolvePendingAccount('merge'),
+          }}
           secondaryAction={{
             label: 'Replace this phone’s progress',
             tone: 'red',

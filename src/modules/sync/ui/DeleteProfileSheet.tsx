@@ -4,15 +4,15 @@ import { useAdapters } from '@/adapters/AdaptersContext';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { useAnnouncement } from '@/components/useAnnouncement';
 
-import { deleteProfile } from '../account';
+import { deleteProfile, type DeletionOutcome } from '../account';
 import { describeRequestError } from './syncTexts';
 
 interface DeleteProfileSheetProps {
-  onDeleted: () => void;
+  onFinished: (outcome: DeletionOutcome) => void;
   onClose: () => void;
 }
 
-export function DeleteProfileSheet({ onDeleted, onClose }: DeleteProfileSheetProps) {
+export function DeleteProfileSheet({ onFinished, onClose }: DeleteProfileSheetProps) {
   const { secureStore } = useAdapters();
   const [isDeleting, setIsDeleting] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string>();
@@ -22,7 +22,7 @@ export function DeleteProfileSheet({ onDeleted, onClose }: DeleteProfileSheetPro
     if (isDeleting) return;
     setIsDeleting(true);
     try {
-      if ((await deleteProfile(secureStore)) === 'deleted') onDeleted();
+      onFinished(await deleteProfile(secureStore));
     } catch (error) {
       setErrorMessage(describeRequestError(error));
     }

@@ -8,7 +8,12 @@ import { navigateBack } from '@/lib/navigation';
 export function GradientTopBar({ title }: { title: string }) {
   return (
     <View style={styles.bar}>
-      <IconButton icon="chevron-back" color="white" accessibilityLabel="Back" onPress={navigateBack} />
+      <IconButton
+        icon="chevron-back"
+        color="white"
+        accessibilityLabel="Back"
+        onPress={navigateBack}
+      />
       <Text role="heading" variant="strong" color="white" isCentered style={styles.title}>
         {title}
       </Text>

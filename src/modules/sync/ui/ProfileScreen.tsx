@@ -3,8 +3,10 @@ import { useState } from 'react';
 import { MessageScreen } from '@/components/MessageScreen';
 import { getApiUrl } from '@/lib/api/client';
 import { navigateBack } from '@/lib/navigation';
+import type { AppData } from '@/state/schema';
 import { useAppData } from '@/state/store';
 
+import type { DeletionOutcome } from '../account';
 import { AccountScreen } from './AccountScreen';
 import { AuthScreen } from './AuthScreen';
 import { leaveOnboarding } from './leaveOnboarding';
@@ -14,16 +16,23 @@ const EXPIRED_NOTICE: NoticeProps = {
   tone: 'amber',
   message: 'Sign in again to keep syncing. Your progress is safe on this phone.',
 };
-const DELETED_NOTICE: NoticeProps = {
-  tone: 'green',
-  message: 'Your profile has been deleted. Your progress is still on this phone.',
+const DELETION_NOTICES: Record<DeletionOutcome, NoticeProps> = {
+  deleted: {
+    tone: 'green',
+    message: 'Your profile has been deleted. Your progress is still on this phone.',
+  },
+  expired: {
+    tone: 'amber',
+    message: 'Sign in again to delete your profile, unless it has been deleted already.',
+  },
 };
 
 export function ProfileScreen() {
   const apiUrl = getApiUrl();
-  const { session, userId } = useAppData((data) => data.sync);
+  const sync = useAppData((data) => data.sync);
   const [isRestoring] = useState(() => !useAppData.getState().device.hasOnboarded);
-  const [deletedUserId, setDeletedUserId] = useState<string | null>();
+  // The outcome is shown until the session changes again.
+  const [deletion, setDeletion] = useState<{ outcome: DeletionOutcome; sync: AppData['sync'] }>();
 
   if (!apiUrl) {
     return (
@@ -37,16 +46,16 @@ export function ProfileScreen() {
       />
     );
   }
-  if (session === 'active') {
+  if (sync.session === 'active') {
     return (
       <AccountScreen
         websiteUrl={apiUrl}
-        onDeleted={() => setDeletedUserId(userId)}
+        onDeletionFinished={(outcome) => setDeletion({ outcome, sync: useAppData.getState().sync })}
         onContinue={isRestoring ? leaveOnboarding : undefined}
       />
     );
   }
-  const signedOutNotice = deletedUserId === userId ? DELETED_NOTICE : undefined;
-  const notice = session === 'expired' ? EXPIRED_NOTICE : signedOutNotice;
+  const sessionNotice = sync.session === 'expired' ? EXPIRED_NOTICE : undefined;
+  const notice = deletion?.sync === sync ? DELETION_NOTICES[deletion.outcome] : sessionNotice;
   return <AuthScreen key={notice?.message} initialNotice={notice} />;
 }

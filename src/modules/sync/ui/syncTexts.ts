@@ -43,23 +43,58 @@ export function describeSyncStatus(
 ): StatusText {
   const changes = formatCount(queuedCount, 'change');
   if (isSyncing) {
-    return { icon: 'sync', tone: 'blue', title: 'Syncing…', message: 'You can keep learning while this finishes.' };
+    return {
+      icon: 'sync',
+      tone: 'blue',
+      title: 'Syncing…',
+      message: 'You can keep learning while this finishes.',
+    };
   }
   if (outcome === 'unreachable') {
     const queueText = queuedCount > 0 ? `${changes} will be sent` : 'Adım will sync';
-    return { icon: 'cloud-offline', tone: 'amber', title: 'Can’t reach the server', message: `Your progress is safe on this phone. ${queueText} when you’re back online.` };
+    return {
+      icon: 'cloud-offline',
+      tone: 'amber',
+      title: 'Can’t reach the server',
+      message: `Your progress is safe on this phone. ${queueText} when you’re back online.`,
+    };
   }
   if (outcome === 'refused') {
-    return { icon: 'alert-circle', tone: 'red', title: 'The server refused the sync', message: 'Your progress is safe on this phone. Try again later.' };
+    return {
+      icon: 'alert-circle',
+      tone: 'red',
+      title: 'The server refused the sync',
+      message: 'Your progress is safe on this phone. Try again later.',
+    };
   }
   if (outcome === 'notStored') {
-    return { icon: 'alert-circle', tone: 'red', title: 'Sync is paused', message: 'This phone couldn’t save your latest progress. Free some space, then sync again.' };
+    return {
+      icon: 'alert-circle',
+      tone: 'red',
+      title: 'Sync is paused',
+      message: 'This phone couldn’t save your latest progress. Free some space, then sync again.',
+    };
   }
   if (outcome === 'recordsRejected' && queuedCount > 0) {
-    return { icon: 'alert-circle', tone: 'amber', title: 'Partly synced', message: `The server didn’t accept ${changes}. Everything is still on this phone.` };
+    return {
+      icon: 'alert-circle',
+      tone: 'amber',
+      title: 'Partly synced',
+      message: `The server didn’t accept ${changes}. Everything is still on this phone.`,
+    };
   }
   if (queuedCount > 0) {
-    return { icon: 'cloud-upload', tone: 'blue', title: `${changes} waiting`, message: 'Adım syncs after each lesson and whenever you open it.' };
+    return {
+      icon: 'cloud-upload',
+      tone: 'blue',
+      title: `${changes} waiting`,
+      message: 'Adım syncs after each lesson and whenever you open it.',
+    };
   }
-  return { icon: 'cloud-done', tone: 'green', title: 'Up to date', message: 'Sign in on another device to carry on there.' };
+  return {
+    icon: 'cloud-done',
+    tone: 'green',
+    title: 'Up to date',
+    message: 'Sign in on another device to carry on there.',
+  };
 }
