@@ -2,14 +2,16 @@ import { distance } from 'fastest-levenshtein';
 
 import { gradeTextAnswer, type TextGrade } from '@/modules/grading/logic/gradeTextAnswer';
 import { findNearestAnswer } from '@/modules/grading/logic/nearestAnswer';
-import { normalizeAnswer, stripDiacritics } from '@/modules/grading/logic/normalize';
+import { stripDiacritics } from '@/modules/grading/logic/normalize';
 
 import { findMeaningConflict, type MeaningConflict } from './meaningConflicts';
+import { tokenizeReply } from './replyTokens';
+import { hasReplacedWord } from './wordReplacement';
 import type { Reply } from '../data/content';
 
 const MAX_EDIT_RATIO = 1 / 5;
 
-export type RejectionReason = 'noMatch' | 'ambiguous' | MeaningConflict;
+export type RejectionReason = 'noMatch' | 'ambiguous' | 'replacedWord' | MeaningConflict;
 
 export type ReplyMatch =
   | { isAccepted: true; reply: Reply; grade: TextGrade }
@@ -26,7 +28,9 @@ interface Candidate {
 
 /** Diacritics are corrected but cost no edits, or a short word such as `üç` could never be near. */
 function getDistanceKey(text: string): string {
-  return stripDiacritics(normalizeAnswer(text, 'tr'));
+  return tokenizeReply(text)
+    .map(({ key }) => stripDiacritics(key))
+    .join(' ');
 }
 
 function createCandidate(input: string, reply: Reply): Candidate {
@@ -55,5 +59,7 @@ export function matchReply(input: string, replies: Reply[]): ReplyMatch {
   if (!nearest) return { isAccepted: false, reason: 'noMatch' };
   if (runnerUp?.editCount === nearest.editCount) return { isAccepted: false, reason: 'ambiguous' };
   const conflict = findMeaningConflict(input, nearest.answer);
-  return conflict ? { isAccepted: false, reason: conflict } : acceptCandidate(input, nearest);
+  if (conflict) return { isAccepted: false, reason: conflict };
+  if (hasReplacedWord(input, nearest.answer)) return { isAccepted: false, reason: 'replacedWord' };
+  return acceptCandidate(input, nearest);
 }

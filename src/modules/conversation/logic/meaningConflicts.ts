@@ -1,10 +1,6 @@
-import {
-  alignWords,
-  tokenizeText,
-  type Difference,
-  type Token,
-} from '@/modules/grading/logic/alignWords';
-import { removeApostrophes, stripDiacritics } from '@/modules/grading/logic/normalize';
+import { alignWords, type Difference, type Token } from '@/modules/grading/logic/alignWords';
+
+import { getPlainWord, tokenizeReply } from './replyTokens';
 
 export type MeaningConflict = 'negation' | 'existence' | 'number';
 
@@ -17,6 +13,11 @@ const PRIVATIVE_SUFFIX = /\Bs[iu]z/g;
  * also matches, but it occurs on both sides of a comparison and cancels out.
  */
 const NEGATIVE_SUFFIX = /\Bm(?!$|[iu](?:$|[nsz](?!o)|yd|y[iu][mz]$))/g;
+/** The possessive -Im before a case suffix, as in `bilgisayarıma` and `evimde`. */
+const POSSESSIVE_WITH_CASE = /[iu]m(?:[ae]|d[ae]n?|l[ae])$/;
+/** Negative imperatives of verbs whose stem ends in a high vowel, which also end in -ImA. */
+const HIGH_VOWEL_IMPERATIVE =
+  /^(?:aci|buyu|curu|doku|eri|kasi|kazi|koru|kuru|oku|solu|suru|tani|tasi|usu|uyu|yuru)m[ae]$/;
 /** Common words with an inner m, which a reply may add or omit. */
 const NEUTRAL_WORDS = new Set(['ama', 'hemen', 'simdi', 'tamam', 'zaman']);
 const EXISTENCE_WORD = /^(?:var|yok)/g;
@@ -24,37 +25,60 @@ const EXISTENCE_WORD = /^(?:var|yok)/g;
 const NUMBER_STEM =
   'sifir|bir|iki|uc|dor[td]|bes|alti|yedi|sekiz|dokuz|on|yirmi|otuz|kirk|elli|altmis|yetmis|' +
   'seksen|doksan|yuz|bin|milyon|yarim|bucu[kg]|ceyre[kg]';
-const NUMBER_SUFFIX = 'y?[aeiu]z?|[dt][ae]n?|[iu]?nc[iu].*|s?[ae]r|l[iu]k?|[dt][iu]r';
+const NUMBER_SUFFIX = 'y?(?:[ae]|[iu]z?)|[dt][ae]n?|[iu]?nc[iu].*|s?[ae]r|l[iu]k?|[dt][iu]r';
 const NUMBER_WORD = new RegExp(`^(\\d+|(?:${NUMBER_STEM})+)(?:${NUMBER_SUFFIX})?$`);
+/** Words that are spelt like a number but usually are not one, such as the article and `onu` (it). */
+const NUMBER_HOMOGRAPH = /^(?:bir(?:i|den)?|bina|on(?:[au]|dan?)|yuz(?:u|den)|ucuz)$/;
+/** After one of these, a homograph is a number: `on bir`, `saat onda`. */
+const NUMBER_CONTEXT = new RegExp(`^(?:saat|\\d+|(?:${NUMBER_STEM})+)$`);
 
-function getPlainWord(token: Token | undefined): string {
-  return removeApostrophes(stripDiacritics(token?.key ?? ''));
+/** `odama` is spelt like the negative `bekleme`, so it needs the dative `odaya` in `comparedWords`. */
+function isPossessiveNoun(word: string, comparedWords: string[]): boolean {
+  if (POSSESSIVE_WITH_CASE.test(word)) return !HIGH_VOWEL_IMPERATIVE.test(word);
+  return /[ae]m[ae]$/.test(word) && comparedWords.includes(word.replace(/m(?=.$)/, 'y'));
 }
 
-function countNegations(word: string): number {
-  if (NEUTRAL_WORDS.has(word)) return 0;
-  return [NEGATIVE_WORD, PRIVATIVE_SUFFIX, NEGATIVE_SUFFIX].flatMap(
-    (pattern) => word.match(pattern) ?? []
-  ).length;
+function removePossessive(word: string, comparedWords: string[]): string {
+  return isPossessiveNoun(word, comparedWords) ? word.replace(/m(?=[^m]*$)/, '') : word;
 }
 
-/** On its own, `bir` is the optional article. After another number it is part of that number. */
-function findNumber(token: Token, sentence: Token[]): string {
-  const word = getPlainWord(token);
+function countNegations(words: string[]): number {
+  return words
+    .filter((word) => !NEUTRAL_WORDS.has(word))
+    .flatMap((word) =>
+      [NEGATIVE_WORD, PRIVATIVE_SUFFIX, NEGATIVE_SUFFIX].flatMap(
+        (pattern) => word.match(pattern) ?? []
+      )
+    ).length;
+}
+
+function isNumberHomograph(token: Token, sentence: Token[]): boolean {
   const previousWord = getPlainWord(sentence[sentence.indexOf(token) - 1]);
-  if (word === 'bir' && !NUMBER_WORD.test(previousWord)) return '';
-  return NUMBER_WORD.exec(word)?.[1] ?? '';
+  return NUMBER_HOMOGRAPH.test(getPlainWord(token)) && !NUMBER_CONTEXT.test(previousWord);
 }
 
-function extractMeaning(
+function joinNumbers(tokens: Token[]): string {
+  return tokens.map((token) => NUMBER_WORD.exec(getPlainWord(token))?.[1] ?? '').join('');
+}
+
+/**
+ * Returns the readings of `tokens`: as spelt, and without possessives and homographs. Only a
+ * difference in every reading is a conflict, because a typo can hide either on one side.
+ */
+function extractReadings(
   tokens: Token[],
-  sentence: Token[]
-): Record<MeaningConflict, string | number> {
+  sentence: Token[],
+  comparedWords: string[]
+): Record<MeaningConflict, (string | number)[]> {
   const words = tokens.map(getPlainWord);
   return {
-    existence: words.flatMap((word) => word.match(EXISTENCE_WORD) ?? []).join(),
-    negation: words.reduce((total, word) => total + countNegations(word), 0),
-    number: tokens.map((token) => findNumber(token, sentence)).join(''),
+    existence: [words.flatMap((word) => word.match(EXISTENCE_WORD) ?? []).join()],
+    negation: [words, words.map((word) => removePossessive(word, comparedWords))].map(
+      countNegations
+    ),
+    number: [tokens, tokens.filter((token) => !isNumberHomograph(token, sentence))].map(
+      joinNumbers
+    ),
   };
 }
 
@@ -72,16 +96,19 @@ function pairWordsByIndex(actual: Token[], expected: Token[]): Difference[] {
  * words is compared on its own, so a negation or a number that moves to another word is found too.
  */
 export function findMeaningConflict(input: string, answer: string): MeaningConflict | undefined {
-  const actual = tokenizeText(input, 'tr', true);
-  const expected = tokenizeText(answer, 'tr', false);
+  const actual = tokenizeReply(input);
+  const expected = tokenizeReply(answer);
+  const comparedWords = [...actual, ...expected].map(getPlainWord);
   const differences = [...alignWords(actual, expected), ...pairWordsByIndex(actual, expected)];
   const comparisons = differences.map((difference) => ({
-    actualMeaning: extractMeaning(difference.actual, actual),
-    expectedMeaning: extractMeaning(difference.expected, expected),
+    actualReadings: extractReadings(difference.actual, actual, comparedWords),
+    expectedReadings: extractReadings(difference.expected, expected, comparedWords),
   }));
   return (['existence', 'number', 'negation'] as const).find((conflict) =>
-    comparisons.some(
-      ({ actualMeaning, expectedMeaning }) => actualMeaning[conflict] !== expectedMeaning[conflict]
+    comparisons.some(({ actualReadings, expectedReadings }) =>
+      actualReadings[conflict].every(
+        (reading, index) => reading !== expectedReadings[conflict][index]
+      )
     )
   );
 }

@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 
+import { getConversation } from './fixtures';
 import { matchReply } from '../logic/matchReply';
 
 /** Returns the accepted reply's text, or the reason to ask again. */
@@ -24,6 +25,8 @@ test.each([
   ['Bence bu bize yeter', 'Bence bu bize yetmez'],
   ['Yarın akşam sizinle sinemaya gelebilirim', 'Yarın akşam sizinle sinemaya gelemem'],
   ['Lütfen burada bekle', 'Lütfen burada bekleme'],
+  ['Lütfen bu mektubu burada oku', 'Lütfen bu mektubu burada okuma'],
+  ['Ben de sizinle birlikte geliyorum', 'Yok, ben de sizinle birlikte geliyorum'],
   ['Oraya erken gitmeliyiz', 'Oraya erken gitmemeliyiz'],
   ['Kargo bugün gelmiş', 'Kargo bugün gelmemiş'],
   ['Bir çay içer misiniz', 'Bir çay içmez misiniz'],
@@ -41,6 +44,7 @@ test.each([
   ['Bir kilo domates istiyorum', 'İki kilo domates istiyorum', 'number'],
   ['Saat beşte buluşalım mı', 'Saat üçte buluşalım mı', 'number'],
   ['On bir numaralı odada kalıyorum', 'On numaralı odada kalıyorum', 'number'],
+  ['Yarın sabah saat onda buluşalım', 'Yarın sabah saat birde buluşalım', 'number'],
   ['Altmış lira olur mu', 'Yetmiş lira olur mu', 'number'],
   ['Oda numaram 204', 'Oda numaram 205', 'number'],
   [
@@ -66,9 +70,47 @@ test.each([
   expect(getOutcome(input, 'Hesap, lütfen.', text)).toBe(text);
 });
 
+test.each([
+  [8, 'backup', 'Pahalı olmasına rağmen ucuzunu istiyorum'],
+  [11, 'swap', 'Ağır olsa da akvaryumu o götürsün'],
+  [11, 'swap', 'Ağır olsa da akvaryumu sen götürürsün'],
+])('conversation %i, node %s asks again for "%s"', (conversationId, nodeId, input) => {
+  const { replies } = getConversation(conversationId).nodes.find(({ id }) => id === nodeId)!;
+  expect(matchReply(input, replies)).toEqual({ isAccepted: false, reason: 'replacedWord' });
+});
+
+test.each([
+  ['Köşedeki bankadan sağa dönüyorum', 'Köşedeki bankadan sola dönüyorum'],
+  ['Bahçedeki büyük masayı istiyorum', 'Bahçedeki küçük masayı istiyorum'],
+  ['Yarın akşam trenle geliyorum', 'Yarın akşam trenle gidiyorum'],
+  ['Paketi yarın bana getirsinler', 'Paketi yarın sana getirsinler'],
+])('"%s" and "%s" differ by a replaced word', (first, second) => {
+  expect(getOutcome(first, second)).toBe('replacedWord');
+  expect(getOutcome(second, first)).toBe('replacedWord');
+});
+
+test.each([
+  ['transposed letters', 'bahçede çya içmek istiyorum', 'Bahçede çay içmek istiyorum.'],
+  ['a wrong first letter', 'vahçede oturalım', 'Bahçede oturalım.'],
+  ['an omitted word beside a typo', 'büyük akvaryumu götürürm', 'Büyük akvaryumu ben götürürüm.'],
+  ['a split word', 'bu gün çok yoruldum', 'Bugün çok yoruldum.'],
+  ['an added biraz', 'bugün burada biraz beklemek istiyorum', 'Bugün burada beklemek istiyorum.'],
+  ['an added onu', 'onu yarın sabah getiririm', 'Yarın sabah getiririm.'],
+  ['onu before the article', 'onu bir arkadaşım getirecek', 'Onu arkadaşım getirecek.'],
+  ['a typo in yüzden', 'bu yüzdn geç kaldım', 'Bu yüzden geç kaldım.'],
+  ['a possessive dative', 'bilgisayarıma aktardım', 'Bilgisayara aktardım.'],
+  ['a possessive dative after a vowel', 'odama getirin', 'Odaya getirin.'],
+  ['a possessive locative', 'evimde bekliyorum', 'Evde bekliyorum.'],
+  ['a typo in a possessive noun', 'arkadaşıml giderim', 'Arkadaşımla giderim.'],
+  ['Yok for Hayır', 'yok, teşekkürler', 'Hayır, teşekkürler.'],
+  ['Hayır for Yok', 'hayır, teşekkürler', 'Yok, teşekkürler.'],
+])('%s is accepted', (_, input, text) => {
+  expect(getOutcome(input, 'Hesap, lütfen.', text)).toBe(text);
+});
+
 test('a fifth of the letters may differ, and no more', () => {
-  expect(getOutcome('bahçeye gxxiyor', 'Bahçeye gidiyor')).toBe('Bahçeye gidiyor');
-  expect(getOutcome('bahçeye gxxxxor', 'Bahçeye gidiyor')).toBe('noMatch');
+  expect(getOutcome('bahçeye gidxxor', 'Bahçeye gidiyor')).toBe('Bahçeye gidiyor');
+  expect(getOutcome('bahçeye gidxxxx', 'Bahçeye gidiyor')).toBe('noMatch');
 });
 
 test('a reply that is equally near two asks again', () => {

@@ -16,6 +16,7 @@ import { matchReply, type RejectionReason } from '../logic/matchReply';
 const REJECTION_MESSAGES: Record<RejectionReason, string> = {
   noMatch: 'They didn’t catch that. Try again, or choose a reply.',
   ambiguous: 'That could be either of two replies. Check your spelling.',
+  replacedWord: 'Close, but one word may change the meaning. Try again, or choose a reply.',
   negation: 'Close, but that may mean the opposite. Check for a negative.',
   existence: 'Close, but check var (there is) and yok (there isn’t).',
   number: 'Close, but check the number, and write it in words.',
