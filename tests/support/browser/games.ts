@@ -6,7 +6,7 @@ import type { Word } from '@/modules/course/data/schema';
 import { pressButton } from './test';
 
 export function getEnabledOptions(page: Page): Locator {
-  return page.getByRole('radio', { disabled: false });
+  return page.getByRole('group', { name: 'Meanings' }).getByRole('button', { disabled: false });
 }
 
 /** Answers the open question of a speed round and returns the word that it asked. */

@@ -5,26 +5,26 @@ import { createQuestion, createWordQueue, type Question } from './questions';
 
 export const ROUND_DURATION_MS = 60_000;
 export const COUNTDOWN_MS = 3000;
-/** Multiplied by the number of consecutive misses, so that random tapping soon ends the round. */
-export const MISS_PENALTY_MS = 3000;
 export const CORRECT_FEEDBACK_MS = 300;
-export const WRONG_FEEDBACK_MS = 1000;
+/** Multiplied by the number of consecutive misses, so that random tapping scores little. */
+export const MISS_FEEDBACK_MS = 2000;
+export const MAX_MISS_FEEDBACK_MS = 5000;
 
 export interface Answer {
   word: Word;
   selectedWord: Word;
   isCorrect: boolean;
-  penaltyMs: number;
 }
 
 export interface Round {
   phase: 'countdown' | 'question' | 'feedback' | 'paused' | 'finished';
-  /** The time left of the countdown or the feedback. */
-  phaseRemainingMs: number;
+  countdownRemainingMs: number;
+  feedbackRemainingMs: number;
+  consecutiveMissCount: number;
   remainingMs: number;
   words: Word[];
   wordQueue: Word[];
-  /** Undefined until the countdown ends, and from a pause until the next one ends. */
+  /** Undefined until the first countdown ends. */
   question?: Question;
   questionCount: number;
   answers: Answer[];
@@ -37,7 +37,9 @@ export function createRound(
 ): Round {
   return {
     phase: 'countdown',
-    phaseRemainingMs: COUNTDOWN_MS,
+    countdownRemainingMs: COUNTDOWN_MS,
+    feedbackRemainingMs: 0,
+    consecutiveMissCount: 0,
     remainingMs: ROUND_DURATION_MS,
     words,
     wordQueue: createWordQueue(words, metWordIds, random),
@@ -61,18 +63,28 @@ export function finishRound(round: Round): Round {
   return { ...round, phase: 'finished' };
 }
 
+function advanceCountdown(round: Round, elapsedMs: number, random: RandomSource): Round {
+  const countdownRemainingMs = Math.max(0, round.countdownRemainingMs - elapsedMs);
+  const nextRound = { ...round, countdownRemainingMs };
+  if (countdownRemainingMs > 0) return nextRound;
+  // Feedback resumes after a pause, so that pausing cannot skip it.
+  if (round.feedbackRemainingMs > 0) return { ...nextRound, phase: 'feedback' };
+  return askNextQuestion(nextRound, random);
+}
+
 /** Moves the round on by `elapsedMs`. The 60 seconds run during questions and their feedback. */
 export function advanceClock(round: Round, elapsedMs: number, random: RandomSource): Round {
   const { phase } = round;
   if (phase === 'paused' || phase === 'finished') return round;
+  if (phase === 'countdown') return advanceCountdown(round, elapsedMs, random);
   const nextRound = {
     ...round,
-    phaseRemainingMs: Math.max(0, round.phaseRemainingMs - elapsedMs),
-    remainingMs: Math.max(0, round.remainingMs - (phase === 'countdown' ? 0 : elapsedMs)),
+    feedbackRemainingMs: Math.max(0, round.feedbackRemainingMs - elapsedMs),
+    remainingMs: Math.max(0, round.remainingMs - elapsedMs),
   };
-  if (nextRound.phaseRemainingMs > 0) return nextRound;
   if (nextRound.remainingMs === 0) return finishRound(nextRound);
-  return phase === 'question' ? nextRound : askNextQuestion(nextRound, random);
+  const isFeedbackOver = phase === 'feedback' && nextRound.feedbackRemainingMs === 0;
+  return isFeedbackOver ? askNextQuestion(nextRound, random) : nextRound;
 }
 
 /** Returns `round` itself unless a question is open, so that a double tap counts once. */
@@ -80,22 +92,24 @@ export function selectOption(round: Round, selectedWord: Word): Round {
   if (round.phase !== 'question' || !round.question) return round;
   const { word } = round.question;
   const isCorrect = selectedWord.id === word.id;
-  const penaltyMs = isCorrect ? 0 : (round.answers.at(-1)?.penaltyMs ?? 0) + MISS_PENALTY_MS;
+  const consecutiveMissCount = isCorrect ? 0 : round.consecutiveMissCount + 1;
   return {
     ...round,
     phase: 'feedback',
-    phaseRemainingMs: isCorrect ? CORRECT_FEEDBACK_MS : WRONG_FEEDBACK_MS,
-    remainingMs: Math.max(0, round.remainingMs - penaltyMs),
-    answers: [...round.answers, { word, selectedWord, isCorrect, penaltyMs }],
+    feedbackRemainingMs: isCorrect
+      ? CORRECT_FEEDBACK_MS
+      : Math.min(consecutiveMissCount * MISS_FEEDBACK_MS, MAX_MISS_FEEDBACK_MS),
+    consecutiveMissCount,
+    answers: [...round.answers, { word, selectedWord, isCorrect }],
   };
 }
 
-/** Drops the open question, so that a pause gives no thinking time. */
+/** An open question is replaced on resuming, so that a pause gives no thinking time. */
 export function pauseRound(round: Round): Round {
-  return round.phase === 'finished' ? round : { ...round, phase: 'paused', question: undefined };
+  return round.phase === 'finished' ? round : { ...round, phase: 'paused' };
 }
 
 export function resumeRound(round: Round): Round {
   if (round.phase !== 'paused') return round;
-  return { ...round, phase: 'countdown', phaseRemainingMs: COUNTDOWN_MS };
+  return { ...round, phase: 'countdown', countdownRemainingMs: COUNTDOWN_MS };
 }

@@ -52,7 +52,7 @@ describe('speed round', () => {
     changeAppState('background');
     await advanceTime(120_000);
     changeAppState('active');
-    expect(screen.queryByRole('radio')).toBeNull();
+    expect(screen.queryByLabelText('Meanings')).toBeNull();
     await pressButton('Resume');
     await advanceTime(COUNTDOWN_MS);
     expect(screen.getByLabelText('50 seconds left')).toBeOnTheScreen();

@@ -13,7 +13,7 @@ const NUMBER_WORDS = ['sıfır', 'bir', 'iki', 'üç'];
 
 export function RoundCountdown({ roundStore }: Pick<RoundController, 'roundStore'>) {
   const theme = useTheme();
-  const seconds = useStore(roundStore, (round) => Math.ceil(round.phaseRemainingMs / 1000));
+  const seconds = useStore(roundStore, (round) => Math.ceil(round.countdownRemainingMs / 1000));
   useAnnouncement(String(seconds));
   return (
     <View style={styles.countdown}>

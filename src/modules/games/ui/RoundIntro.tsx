@@ -14,8 +14,6 @@ import { solidColors, useTheme } from '@/lib/theme';
 import { getMetWordIds } from '@/modules/cards/logic/metWords';
 import { useAppData } from '@/state/store';
 
-import { MISS_PENALTY_MS } from '../logic/round';
-
 export function RoundIntro({ onStart }: { onStart: () => void }) {
   const theme = useTheme();
   const isCompact = useIsCompactScreen();
@@ -49,8 +47,8 @@ export function RoundIntro({ onStart }: { onStart: () => void }) {
           <ListRow
             icon="hourglass"
             tone="red"
-            title={`A miss costs ${MISS_PENALTY_MS / 1000} seconds`}
-            subtitle="Misses in a row cost more"
+            title="A miss shows the answer"
+            subtitle="The clock keeps running, and misses in a row take longer"
           />
           <ListRow
             icon="albums"

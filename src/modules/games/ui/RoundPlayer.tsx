@@ -33,6 +33,9 @@ export function RoundPlayer({ onRestart, onCancel }: RoundPlayerProps) {
   const phase = useStore(roundStore, (round) => round.phase);
   const question = useStore(roundStore, (round) => round.question);
   const answers = useStore(roundStore, (round) => round.answers);
+  const feedbackSeconds = useStore(roundStore, (round) =>
+    Math.ceil(round.feedbackRemainingMs / 1000)
+  );
   const [previousBest] = useState(() => getCounterBest(useAppData.getState(), 'speedRoundBest'));
   const [isSummaryVisible, setIsSummaryVisible] = useState(false);
   const playHapticFeedback = useHapticFeedback();
@@ -74,10 +77,11 @@ export function RoundPlayer({ onRestart, onCancel }: RoundPlayerProps) {
     <Screen>
       <RoundTopBar roundStore={roundStore} updateRound={updateRound} />
       {phase === 'countdown' && <RoundCountdown roundStore={roundStore} />}
-      {question && (
+      {question && (phase === 'question' || phase === 'feedback') && (
         <RoundQuestion
           question={question}
           answer={phase === 'feedback' ? answers.at(-1) : undefined}
+          feedbackSeconds={feedbackSeconds}
           score={getScore(answers)}
           onSelect={answerQuestion}
         />

@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GradientPanel } from '@/components/GradientPanel';
-import { OptionButton } from '@/components/OptionButton';
 import { Pill } from '@/components/Pill';
 import { PopIn } from '@/components/PopIn';
 import { ScrollArea } from '@/components/ScrollArea';
@@ -11,6 +10,7 @@ import { useAnnouncement } from '@/components/useAnnouncement';
 import { useIsCompactScreen } from '@/components/useIsCompactScreen';
 import type { Word } from '@/modules/course/data/schema';
 
+import { MeaningButton } from './MeaningButton';
 import type { Question } from '../logic/questions';
 import type { Answer } from '../logic/round';
 
@@ -18,6 +18,8 @@ interface RoundQuestionProps {
   question: Question;
   /** Set while the feedback shows. */
   answer?: Answer;
+  /** The time left of the feedback, rounded up. */
+  feedbackSeconds: number;
   score: number;
   onSelect: (word: Word) => void;
 }
@@ -27,7 +29,13 @@ function getOptionResult(option: Word, answer?: Answer): 'correct' | 'wrong' | u
   return option === answer?.selectedWord ? 'wrong' : undefined;
 }
 
-export function RoundQuestion({ question, answer, score, onSelect }: RoundQuestionProps) {
+export function RoundQuestion({
+  question,
+  answer,
+  feedbackSeconds,
+  score,
+  onSelect,
+}: RoundQuestionProps) {
   const insets = useSafeAreaInsets();
   const isCompact = useIsCompactScreen();
   const { word, options } = question;
@@ -43,7 +51,7 @@ export function RoundQuestion({ question, answer, score, onSelect }: RoundQuesti
           <Pill tone="translucent" icon="flash" label={`Score ${score}`} />
           {isMissed && (
             <PopIn>
-              <Pill tone="red" icon="timer" label={`−${answer.penaltyMs / 1000} seconds`} />
+              <Pill tone="red" icon="hourglass" label={`Next in ${feedbackSeconds}`} />
             </PopIn>
           )}
         </View>
@@ -61,12 +69,11 @@ export function RoundQuestion({ question, answer, score, onSelect }: RoundQuesti
           </Text>
         </View>
       </GradientPanel>
-      <View role="radiogroup" accessibilityLabel="Meanings" style={styles.options}>
+      <View role="group" accessibilityLabel="Meanings" style={styles.options}>
         {options.map((option) => (
-          <OptionButton
+          <MeaningButton
             key={option.id}
             label={option.en}
-            isSelected={option === answer?.selectedWord}
             result={getOptionResult(option, answer)}
             isDisabled={answer !== undefined}
             onPress={() => onSelect(option)}
