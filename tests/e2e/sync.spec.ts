@@ -79,7 +79,7 @@ test('acceptance 12: a lesson completed on device A shows as done on device B af
   pageB,
   login,
 }) => {
-  // A silent socket leaves "Sync now" as the only way for device B to hear of the lesson.
+  // A mocked socket without messages leaves "Sync now" as the only way for device B to receive the lesson.
   await pageB.routeWebSocket(/\/sync\/live/, () => undefined);
   await signUp(page, createLearner('a'), login);
   await restoreFromProfile(pageB, login);
@@ -96,7 +96,7 @@ test('acceptance 12: a lesson completed on device A shows as done on device B af
   await expect(getButton(pageB, `${getLesson(1).title}, Done · 100%`)).toBeVisible();
 });
 
-test('an open device hears of new XP by itself, and then both fall silent', async ({
+test('an open device receives new XP through the socket, and then both stop sending requests', async ({
   page,
   pageB,
   login,

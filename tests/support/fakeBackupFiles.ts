@@ -8,7 +8,7 @@ export function createPickedFile(text: string): PickedFile {
 export function createFakeBackupFiles() {
   return {
     pickFile: jest.fn(async (): Promise<PickedFile | undefined> => undefined),
-    saveFile: jest.fn(async (_fileName: string, _text: string) => true),
+    saveFile: jest.fn(async (_fileName: string, _text: string): Promise<boolean> => true),
     shareFile: jest.fn(async (_fileName: string, _text: string) => undefined),
   } satisfies BackupFiles;
 }

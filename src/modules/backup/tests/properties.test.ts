@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { summarizeProgress } from '@/modules/sync/logic/summary';
 import { createInitialData } from '@/state/initialData';

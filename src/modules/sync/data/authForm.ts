@@ -4,7 +4,7 @@ import * as z from 'zod';
 export const PASSWORD_LENGTH_RANGE = { minimum: 8, maximum: 256 };
 
 const { minimum, maximum } = PASSWORD_LENGTH_RANGE;
-// The lenient pattern allows Turkish letters. The server has the last word.
+// The lenient pattern allows Turkish letters. The server validates the address again.
 const email = z
   .string()
   .trim()

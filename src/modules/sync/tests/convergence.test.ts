@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { NetworkError } from '@/lib/api/client';
 import { serializeBackup } from '@/modules/backup/logic/serializeBackup';

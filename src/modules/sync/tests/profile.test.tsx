@@ -27,10 +27,10 @@ import {
   storeAppData,
 } from '@tests/support/renderApp';
 
-import { ExpiredSessionPrompt } from '../ui/ExpiredSessionPrompt';
 import { SimulatedDevice } from './simulatedDevice';
 import { endSession, expireSession, startSession } from '../logic/session';
 import { storeToken } from '../tokenStore';
+import { ExpiredSessionPrompt } from '../ui/ExpiredSessionPrompt';
 
 class FakeWebSocket {
   static instances: FakeWebSocket[] = [];
