@@ -2,12 +2,6 @@ import type { Page } from '@playwright/test';
 import { addDays } from 'date-fns/addDays';
 
 import {
-  createCardLearner,
-  createExperiencedLearner,
-  createReviewCard,
-  VERB_ID,
-} from '@tests/support/cardLearner';
-import {
   expect,
   getButton,
   getText,
@@ -16,6 +10,12 @@ import {
   readAppData,
   test,
 } from '@tests/support/browser/test';
+import {
+  createCardLearner,
+  createExperiencedLearner,
+  createReviewCard,
+  VERB_ID,
+} from '@tests/support/cardLearner';
 import { NOW } from '@tests/support/learner';
 
 async function gradeShownCard(page: Page, gradeLabel: string): Promise<void> {

@@ -1,4 +1,6 @@
 import { loadWords } from '@/modules/cards/data/words';
+import { inspectScreen } from '@tests/support/browser/inspectScreen';
+import { openApp, pressButton, test } from '@tests/support/browser/test';
 import {
   createCardLearner,
   createExperiencedLearner,
@@ -6,11 +8,22 @@ import {
   studyCards,
   VERB_ID,
 } from '@tests/support/cardLearner';
-import { inspectScreen } from '@tests/support/browser/inspectScreen';
-import { openApp, pressButton, test } from '@tests/support/browser/test';
 import { createLearner, NOW } from '@tests/support/learner';
 
-test.beforeEach(({ page }) => page.clock.setSystemTime(NOW));
+test.beforeEach(async ({ page }) => {
+  await page.clock.setSystemTime(NOW);
+  // Headless Chromium has no voices, and without a Turkish one the speak buttons are hidden.
+  await page.addInitScript(() => {
+    const voice = {
+      lang: 'tr-TR',
+      name: 'Turkish',
+      voiceURI: 'tr',
+      localService: true,
+      default: true,
+    };
+    speechSynthesis.getVoices = () => [voice];
+  });
+});
 
 test('Cards tab', async ({ page }) => {
   await openApp(page, createLearner(), '/cards');

@@ -1,12 +1,12 @@
 import { addLocalDays, toLocalDate } from '@/lib/dates';
-import { putSetting } from '@/modules/settings/logic/settings';
-import { putRecords } from '@/state/records';
-import type { AppData, Settings } from '@/state/schema';
-import { createLearner, NOW } from './learner';
-
 import { createNewCard, getCardId, type CardState } from '@/modules/cards/logic/cards';
 import type { Grade } from '@/modules/cards/logic/sm2';
 import { createStudyRun, gradeCard, type StudyStep } from '@/modules/cards/logic/studyRun';
+import { putSetting } from '@/modules/settings/logic/settings';
+import { putRecords } from '@/state/records';
+import type { AppData, Settings } from '@/state/schema';
+
+import { createLearner, NOW } from './learner';
 
 export const TODAY = toLocalDate(NOW);
 /** The id of gitmek, "to go". */

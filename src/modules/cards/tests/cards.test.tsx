@@ -5,10 +5,15 @@ import { addLocalDays } from '@/lib/dates';
 import { getDayTotals } from '@/modules/motivation/logic/days';
 import { applyXpEvent } from '@/modules/motivation/logic/xp';
 import { useAppData } from '@/state/store';
+import {
+  createCardLearner,
+  createReviewCard,
+  studyCards,
+  TODAY,
+  VERB_ID,
+} from '@tests/support/cardLearner';
 import { NOW } from '@tests/support/learner';
 import { advanceTime, pressButton, renderApp } from '@tests/support/renderApp';
-
-import { createCardLearner, createReviewCard, studyCards, TODAY, VERB_ID } from '@tests/support/cardLearner';
 
 const getTodayXp = () => getDayTotals(useAppData.getState(), TODAY, TODAY).xp;
 const getButton = (name: string | RegExp) => screen.getByRole('button', { name });

@@ -1,10 +1,10 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { addLocalDays } from '@/lib/dates';
 import { recordDataSchemas } from '@/state/schema';
+import { createReviewCard, TODAY } from '@tests/support/cardLearner';
 import { setTimeZone } from '@tests/support/timeZone';
 
-import { createReviewCard, TODAY } from '@tests/support/cardLearner';
 import { createNewCard } from '../logic/cards';
 import { GRADES, scheduleCard } from '../logic/sm2';
 

@@ -1,15 +1,15 @@
 import { addDays } from 'date-fns/addDays';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { addLocalDays, toLocalDate } from '@/lib/dates';
-import { applyXpEvent } from '@/modules/motivation/logic/xp';
 import { getDayTotals } from '@/modules/motivation/logic/days';
+import { applyXpEvent } from '@/modules/motivation/logic/xp';
 import { putSetting } from '@/modules/settings/logic/settings';
 import { listRecordData } from '@/state/records';
 import type { AppData } from '@/state/schema';
+import { createCardLearner, createReviewCard, studyCards, TODAY } from '@tests/support/cardLearner';
 import { NOW } from '@tests/support/learner';
 
-import { createCardLearner, createReviewCard, studyCards, TODAY } from '@tests/support/cardLearner';
 import { DIRECTIONS, getCard, getCardId, putCard } from '../logic/cards';
 import { getMetWordIds } from '../logic/metWords';
 import { getCardsOverview } from '../logic/overview';

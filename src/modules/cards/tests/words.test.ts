@@ -1,4 +1,5 @@
 import { createCardLearner, createReviewCard, TODAY } from '@tests/support/cardLearner';
+
 import { loadWords, WORD_COUNT } from '../data/words';
 import { listActiveCards } from '../logic/cards';
 import { describeNextCards, formatInterval } from '../logic/labels';

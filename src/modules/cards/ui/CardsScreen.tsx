@@ -78,7 +78,7 @@ export function CardsScreen() {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: 16, paddingBottom: 56 },
+  header: { gap: 16, paddingHorizontal: 16, paddingBottom: 56 },
   counts: { flexDirection: 'row', gap: 10 },
   count: {
     flex: 1,

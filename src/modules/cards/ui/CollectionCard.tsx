@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { fixedColors, useTheme } from '@/lib/theme';
+import { formatNumber } from '@/modules/motivation/ui/format';
+import { SectionCard } from '@/modules/motivation/ui/SectionCard';
 
 import type { CardState } from '../logic/cards';
 import { STATE_LABELS } from '../logic/labels';
@@ -20,10 +21,10 @@ export function CollectionCard({ cards }: { cards: CardState[] }) {
     new: theme.tones.blue.badge,
   };
   return (
-    <Card style={styles.card}>
-      <Text role="heading" variant="strong">
-        Your cards
-      </Text>
+    <SectionCard
+      title="Your cards"
+      detail={`${formatNumber(cards.length - counts.new)} of ${formatNumber(cards.length)} started`}
+    >
       <View style={styles.bar}>
         {STATES.filter((state) => counts[state] > 0).map((state) => (
           <View
@@ -37,17 +38,16 @@ export function CollectionCard({ cards }: { cards: CardState[] }) {
           <View key={state} style={styles.legendItem}>
             <View style={[styles.dot, { backgroundColor: colors[state] }]} />
             <Text variant="secondary" color="secondary">
-              <Text variant="label">{counts[state]}</Text> {STATE_LABELS[state]}
+              <Text variant="label">{formatNumber(counts[state])}</Text> {STATE_LABELS[state]}
             </Text>
           </View>
         ))}
       </View>
-    </Card>
+    </SectionCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 10 },
   bar: { height: 12, flexDirection: 'row', gap: 2, borderRadius: 6, overflow: 'hidden' },
   segment: { minWidth: 6 },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 14, rowGap: 4 },

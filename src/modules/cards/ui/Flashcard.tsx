@@ -10,6 +10,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { useCardStyles } from '@/components/Card';
 import { ScrollArea } from '@/components/ScrollArea';
+import { SpeakButton } from '@/components/SpeakButton';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useAnnouncement } from '@/components/useAnnouncement';
@@ -54,7 +55,7 @@ function FrontFace({ card, word, onReveal }: Omit<FlashcardProps, 'isRevealed'> 
   useAnnouncement(`${word[language]}. ${question}`);
   return (
     <>
-      <WordHeader word={word} isSpoken={language === 'tr'} />
+      <WordHeader word={word}>{language === 'tr' && <SpeakButton text={word.tr} />}</WordHeader>
       <Touchable
         accessibilityLabel={word[language]}
         accessibilityLanguage={language}
@@ -79,7 +80,14 @@ function FrontFace({ card, word, onReveal }: Omit<FlashcardProps, 'isRevealed'> 
 
 function BackFace({ card, word }: { card: CardState; word: Word }) {
   useAnnouncement(card.direction === 'trEn' ? word.en : word.tr);
-  return <WordDetails word={word} />;
+  return (
+    <>
+      <WordHeader word={word}>
+        <SpeakButton text={word.tr} />
+      </WordHeader>
+      <WordDetails word={word} />
+    </>
+  );
 }
 
 export function Flashcard({ card, isRevealed, onReveal }: FlashcardProps) {
@@ -101,7 +109,7 @@ export function Flashcard({ card, isRevealed, onReveal }: FlashcardProps) {
 
 const styles = StyleSheet.create({
   card: { flex: 1, padding: 0, borderRadius: 24 },
-  face: { flexGrow: 1, padding: 20 },
+  face: { flexGrow: 1, paddingHorizontal: 20, paddingVertical: 16 },
   prompt: {
     flexGrow: 1,
     alignItems: 'center',

@@ -1,11 +1,11 @@
 import { format } from 'date-fns/format';
 import { View } from 'react-native';
 
-import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { parseLocalDate } from '@/lib/dates';
 import { formatCount } from '@/lib/format';
 import { createThemedStyles } from '@/lib/theme';
+import { SectionCard } from '@/modules/motivation/ui/SectionCard';
 import { useToday } from '@/state/today';
 
 import type { CardState } from '../logic/cards';
@@ -22,10 +22,7 @@ export function ForecastCard({ cards }: { cards: CardState[] }) {
   const maxDueCount = Math.max(...forecast.map((day) => day.dueCount));
   if (maxDueCount === 0) return null;
   return (
-    <Card style={styles.card}>
-      <Text role="heading" variant="strong">
-        Reviews coming up
-      </Text>
+    <SectionCard title="Reviews ahead" detail="Next 7 days">
       <View style={styles.chart}>
         {forecast.map(({ date, dueCount }) => (
           <View
@@ -55,12 +52,11 @@ export function ForecastCard({ cards }: { cards: CardState[] }) {
           </View>
         ))}
       </View>
-    </Card>
+    </SectionCard>
   );
 }
 
 const useStyles = createThemedStyles((theme) => ({
-  card: { gap: 8 },
   chart: { flexDirection: 'row', alignItems: 'flex-end' },
   day: { flex: 1, alignItems: 'center', gap: 3 },
   bar: { width: 26, minHeight: 4, borderRadius: 6, backgroundColor: theme.progress },

@@ -45,7 +45,13 @@ export function GradeButtons({
             <Text variant="strong" color={tone} numberOfLines={1} adjustsFontSizeToFit>
               {label}
             </Text>
-            <Text variant="secondary" color={tone} isCentered maxFontSizeMultiplier={1.4}>
+            <Text
+              variant="secondary"
+              color={tone}
+              isCentered
+              maxFontSizeMultiplier={1.4}
+              style={styles.interval}
+            >
               {formatInterval(interval)}
             </Text>
           </RaisedPressable>
@@ -56,6 +62,7 @@ export function GradeButtons({
 }
 
 const styles = StyleSheet.create({
+  interval: { fontSize: 13 },
   row: { flexDirection: 'row', gap: 8 },
   button: { flex: 1, minHeight: GRADE_BUTTON_HEIGHT },
 });

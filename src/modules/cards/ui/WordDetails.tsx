@@ -1,7 +1,7 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Pill } from '@/components/Pill';
-import { SpeakButton } from '@/components/SpeakButton';
 import { Text } from '@/components/Text';
 import { useIsCompactScreen } from '@/components/useIsCompactScreen';
 import { fontFamilies } from '@/lib/fonts';
@@ -15,22 +15,30 @@ const FORM_LABELS = ['Present', 'Aorist', 'Past', 'Future', 'Reported'];
 /** The longest text that fits a 320 pt screen on one line at display size. */
 const MAX_DISPLAY_LENGTH = 10;
 
-/** The part of speech, and the pronunciation unless `isSpoken` is false. */
-export function WordHeader({ word, isSpoken = true }: { word: Word; isSpoken?: boolean }) {
+/** The part of speech, with `children` as its controls. */
+export function WordHeader({ word, children }: { word: Word; children?: ReactNode }) {
   const styles = useStyles();
   return (
     <View style={styles.header}>
       <Pill label={word.pos} tone="violet" />
-      {isSpoken && <SpeakButton text={word.tr} />}
+      <View style={styles.controls}>{children}</View>
     </View>
   );
 }
 
 export function Headword({ text, language }: { text: string; language: 'tr' | 'en' }) {
+  const styles = useStyles();
+  const isCompact = useIsCompactScreen();
+  // At large text sizes a single word shrinks, because it has no space to wrap at.
+  const isSingleWord = !text.includes(' ');
+  const isShort = text.length <= MAX_DISPLAY_LENGTH;
   return (
     <Text
       role="heading"
-      variant={text.length <= MAX_DISPLAY_LENGTH ? 'display' : 'title'}
+      variant={isShort ? 'display' : 'title'}
+      style={isShort && !isCompact && styles.largeHeadword}
+      numberOfLines={isSingleWord ? 1 : undefined}
+      adjustsFontSizeToFit={isSingleWord}
       language={language}
       isCentered
     >
@@ -57,11 +65,15 @@ function Example({ word }: { word: Word }) {
 }
 
 function VerbForms({ forms }: { forms: string[] }) {
+  const isCompact = useIsCompactScreen();
   const styles = useStyles();
   return (
     <View>
       {forms.map((form, index) => (
-        <View key={form} style={[styles.form, index > 0 && styles.dividedForm]}>
+        <View
+          key={form}
+          style={[styles.form, isCompact && styles.compactForm, index > 0 && styles.dividedForm]}
+        >
           <Text color="secondary">{FORM_LABELS[index]}</Text>
           <Text variant="strong" language="tr" style={styles.formText}>
             {form}
@@ -77,19 +89,16 @@ export function WordDetails({ word }: { word: Word }) {
   const styles = useStyles();
   const isCompact = useIsCompactScreen();
   return (
-    <>
-      <WordHeader word={word} />
-      <View style={[styles.body, !word.forms && styles.centeredBody]}>
-        <View style={!isCompact && styles.roomyTitle}>
-          <Headword text={word.tr} language="tr" />
-          <Text variant="heading" color="secondary" isCentered style={styles.translation}>
-            {word.en}
-          </Text>
-        </View>
-        <Example word={word} />
-        {word.forms && <VerbForms forms={word.forms} />}
+    <View style={[styles.body, !word.forms && styles.centeredBody]}>
+      <View style={!isCompact && styles.roomyTitle}>
+        <Headword text={word.tr} language="tr" />
+        <Text variant="heading" color="secondary" isCentered style={styles.translation}>
+          {word.en}
+        </Text>
       </View>
-    </>
+      <Example word={word} />
+      {word.forms && <VerbForms forms={word.forms} />}
+    </View>
   );
 }
 
@@ -100,9 +109,11 @@ const useStyles = createThemedStyles((theme) => ({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
-  body: { flexGrow: 1, gap: 12 },
+  controls: { flexDirection: 'row', gap: 8 },
+  largeHeadword: { fontSize: 44, lineHeight: 56 },
+  body: { flexGrow: 1, gap: 8 },
   centeredBody: { justifyContent: 'center' },
-  roomyTitle: { paddingTop: 24, paddingBottom: 20 },
+  roomyTitle: { paddingTop: 24, paddingBottom: 24 },
   translation: { fontFamily: fontFamilies.semiBold, fontSize: 22, lineHeight: 29 },
   example: {
     paddingHorizontal: 14,
@@ -121,6 +132,7 @@ const useStyles = createThemedStyles((theme) => ({
     columnGap: 12,
     paddingHorizontal: 4,
   },
+  compactForm: { minHeight: 31 },
   dividedForm: { borderTopWidth: 1, borderTopColor: theme.border },
   formText: { fontSize: 17 },
 }));

@@ -13,6 +13,7 @@ import { useAnnouncement } from '@/components/useAnnouncement';
 import { formatCount } from '@/lib/format';
 import { createThemedStyles } from '@/lib/theme';
 import type { Word } from '@/modules/course/data/schema';
+import { formatNumber } from '@/modules/motivation/ui/format';
 import { useAppData } from '@/state/store';
 import { useToday } from '@/state/today';
 
@@ -24,10 +25,13 @@ import { groupCardsByWord, listActiveCards } from '../logic/cards';
 import { STATE_LABELS } from '../logic/labels';
 import { filterWords, getSearchIndex, searchWords, type WordFilter } from '../logic/search';
 
+/** About two rows beyond the viewport, in points. Each extra row delays the first frame. */
+const DRAW_DISTANCE = 130;
+/** FlashList's default of two rows a layout pass takes five passes to fill a screen. */
+const INITIAL_BATCH = { initialDrawBatchSize: 12 };
 const FILTER_LABELS: Record<WordFilter, string> = { all: 'All', due: 'Due', ...STATE_LABELS };
 const FILTERS = Object.keys(FILTER_LABELS) as WordFilter[];
-const EMPTY_FILTER_MESSAGES: Record<WordFilter, string> = {
-  all: 'Try a shorter spelling, or the word without its endings.',
+const EMPTY_FILTER_MESSAGES: Record<Exclude<WordFilter, 'all'>, string> = {
   due: 'No card is waiting for a review today.',
   new: 'You have met every word.',
   learning: 'A word is here from its first grade until you recall it twice in a row.',
@@ -43,13 +47,13 @@ interface NoResultsProps {
 }
 
 function NoResults({ filter, matchCount, isSearching, onClearFilter }: NoResultsProps) {
-  if (matchCount === 0) {
+  if (filter === 'all' || matchCount === 0) {
     return (
       <EmptyState
         icon="search"
         tone="blue"
         title="No words found"
-        message={EMPTY_FILTER_MESSAGES.all}
+        message="Try a shorter spelling, or the word without its endings."
       />
     );
   }
@@ -114,7 +118,7 @@ export function WordListScreen() {
             color="secondary"
             accessibilityLabel={formatCount(words.length, 'word')}
           >
-            {words.length}
+            {formatNumber(words.length)}
           </Text>
         }
       />
@@ -153,6 +157,8 @@ export function WordListScreen() {
         <FlashList
           ref={listRef}
           data={words}
+          drawDistance={DRAW_DISTANCE}
+          overrideProps={INITIAL_BATCH}
           keyExtractor={(word) => String(word.id)}
           renderItem={({ item }) => (
             <WordRow word={item} cards={cardsByWord.get(item.id) ?? []} onPress={openWord} />
@@ -171,5 +177,5 @@ export function WordListScreen() {
 const useStyles = createThemedStyles((theme) => ({
   filters: { borderBottomWidth: 1, borderBottomColor: theme.border },
   chips: { flexGrow: 1, gap: 6, paddingHorizontal: 16, paddingVertical: 10 },
-  chip: { flexGrow: 1, paddingHorizontal: 12 },
+  chip: { flexGrow: 1, paddingHorizontal: 11, borderWidth: 1, borderColor: theme.border },
 }));

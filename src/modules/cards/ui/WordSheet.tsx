@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 
 import { BottomSheet } from '@/components/BottomSheet';
-import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
+import { SpeakButton } from '@/components/SpeakButton';
 import { Text } from '@/components/Text';
 import { createThemedStyles } from '@/lib/theme';
 import type { Word } from '@/modules/course/data/schema';
@@ -9,7 +10,7 @@ import { useAppData } from '@/state/store';
 import { useToday } from '@/state/today';
 
 import { StateTag } from './StateTag';
-import { WordDetails } from './WordDetails';
+import { WordDetails, WordHeader } from './WordDetails';
 import { DIRECTIONS, getCard } from '../logic/cards';
 import { describeSchedule, DIRECTION_LABELS } from '../logic/labels';
 
@@ -21,6 +22,10 @@ export function WordSheet({ word, onClose }: { word: Word; onClose: () => void }
   return (
     <BottomSheet accessibilityLabel={word.tr} onClose={onClose}>
       <View>
+        <WordHeader word={word}>
+          <SpeakButton text={word.tr} />
+          <IconButton icon="close" accessibilityLabel="Close" onPress={onClose} />
+        </WordHeader>
         <WordDetails word={word} />
       </View>
       <View style={styles.cards}>
@@ -39,7 +44,6 @@ export function WordSheet({ word, onClose }: { word: Word; onClose: () => void }
           );
         })}
       </View>
-      <Button label="Close" variant="outline" onPress={onClose} hasTapGuard />
     </BottomSheet>
   );
 }
