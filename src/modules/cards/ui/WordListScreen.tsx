@@ -27,8 +27,6 @@ import { filterWords, getSearchIndex, searchWords, type WordFilter } from '../lo
 
 /** About two rows beyond the viewport, in points. Each extra row delays the first frame. */
 const DRAW_DISTANCE = 130;
-/** FlashList's default of two rows a layout pass takes five passes to fill a screen. */
-const INITIAL_BATCH = { initialDrawBatchSize: 12 };
 const FILTER_LABELS: Record<WordFilter, string> = { all: 'All', due: 'Due', ...STATE_LABELS };
 const FILTERS = Object.keys(FILTER_LABELS) as WordFilter[];
 const EMPTY_FILTER_MESSAGES: Record<Exclude<WordFilter, 'all'>, string> = {
@@ -158,7 +156,6 @@ export function WordListScreen() {
           ref={listRef}
           data={words}
           drawDistance={DRAW_DISTANCE}
-          overrideProps={INITIAL_BATCH}
           keyExtractor={(word) => String(word.id)}
           renderItem={({ item }) => (
             <WordRow word={item} cards={cardsByWord.get(item.id) ?? []} onPress={openWord} />
