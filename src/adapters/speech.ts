@@ -22,6 +22,12 @@ export const deviceSpeech: Speech = {
   },
   async speakText(text, voiceId) {
     await stop();
-    speak(text, { language: 'tr-TR', voice: voiceId, rate: 0.9 });
+    // With a session of its own, iOS ducks other audio instead of using the app's silent one.
+    speak(text, {
+      language: 'tr-TR',
+      voice: voiceId,
+      rate: 0.9,
+      useApplicationAudioSession: false,
+    });
   },
 };

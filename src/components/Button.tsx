@@ -71,8 +71,8 @@ export function Button({
     <RaisedPressable
       {...pressableProps}
       solidColors={variant === 'solid' ? fillColors : undefined}
-      style={[styles.button, style]}
-      faceStyle={styles.face}
+      style={style}
+      faceStyle={[styles.face, variant === 'outline' && styles.outlineFace]}
     >
       {content}
     </RaisedPressable>
@@ -80,8 +80,8 @@ export function Button({
 }
 
 const styles = StyleSheet.create({
-  button: { minHeight: 54 },
-  face: { flexDirection: 'row', gap: 8, paddingHorizontal: 12, paddingVertical: 8 },
+  outlineFace: { minHeight: 52 },
+  face: { minHeight: 50, flexDirection: 'row', gap: 8, paddingHorizontal: 12, paddingVertical: 8 },
   label: { flexShrink: 1, fontSize: 17 },
   link: {
     minHeight: 44,

@@ -1,12 +1,7 @@
-import { StyleSheet, View } from 'react-native';
-
 import type { Tone } from '@/lib/theme';
 
-import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
-import type { IconName } from './Icon';
-import { IconBadge } from './IconBadge';
-import { Text } from './Text';
+import { MessageSheet, type MessageSheetProps } from './MessageSheet';
 
 interface SheetAction {
   label: string;
@@ -14,41 +9,16 @@ interface SheetAction {
   tone?: Tone;
 }
 
-interface ConfirmSheetProps {
-  icon: IconName;
-  tone: Tone;
-  title: string;
-  message: string;
+interface ConfirmSheetProps extends MessageSheetProps {
   primaryAction: SheetAction;
   secondaryAction?: SheetAction;
-  /** Called for the back button and for a tap outside the sheet. */
-  onDismiss: () => void;
 }
 
-export function ConfirmSheet({
-  icon,
-  tone,
-  title,
-  message,
-  primaryAction,
-  secondaryAction,
-  onDismiss,
-}: ConfirmSheetProps) {
+export function ConfirmSheet({ primaryAction, secondaryAction, ...sheet }: ConfirmSheetProps) {
   return (
-    <BottomSheet accessibilityLabel={title} onClose={onDismiss}>
-      <View style={styles.summary}>
-        <IconBadge icon={icon} tone={tone} size={56} />
-        <Text role="heading" variant="heading" isCentered>
-          {title}
-        </Text>
-        <Text color="secondary" isCentered>
-          {message}
-        </Text>
-      </View>
+    <MessageSheet {...sheet}>
       <Button {...primaryAction} hasTapGuard />
       {secondaryAction && <Button {...secondaryAction} variant="link" hasTapGuard />}
-    </BottomSheet>
+    </MessageSheet>
   );
 }
-
-const styles = StyleSheet.create({ summary: { alignItems: 'center', gap: 8, marginBottom: 8 } });

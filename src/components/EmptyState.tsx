@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { solidColors, useTheme, type Tone } from '@/lib/theme';
+import type { Tone } from '@/lib/theme';
 
-import { Icon, type IconName } from './Icon';
+import { HaloIcon } from './HaloIcon';
+import type { IconName } from './Icon';
 import { ScrollArea } from './ScrollArea';
-import { Star } from './Star';
 import { Text } from './Text';
 
 export interface EmptyStateProps {
@@ -18,14 +18,9 @@ export interface EmptyStateProps {
 
 /** Fills the free space with a star, what happened and what to do next. */
 export function EmptyState({ icon, tone, title, message, children }: EmptyStateProps) {
-  const theme = useTheme();
   return (
     <ScrollArea contentContainerStyle={styles.content}>
-      <Star size={148} fill={theme.tones[tone].badge}>
-        <Star size={96} fill={solidColors[tone].fill}>
-          <Icon name={icon} size={40} color="white" />
-        </Star>
-      </Star>
+      <HaloIcon icon={icon} tone={tone} />
       <View style={styles.text}>
         <Text role="heading" variant="title" isCentered>
           {title}

@@ -7,7 +7,6 @@ import { IconBadge } from './IconBadge';
 import type { TextColor } from './Text';
 import { Touchable } from './Touchable';
 
-
 interface IconButtonProps {
   icon: IconName;
   accessibilityLabel: string;

@@ -8,7 +8,7 @@ import { ConfirmSheet } from './ConfirmSheet';
 interface LeaveGuardProps {
   title: string;
   message: string;
-  onLeave: () => void;
+  onLeave?: () => void;
 }
 
 /** While mounted, asks before the close button, Android's back button or the iOS swipe leaves the screen. */
@@ -23,7 +23,7 @@ export function LeaveGuard({ title, message, onLeave }: LeaveGuardProps) {
 
   const cancelLeave = () => setBlockedAction(undefined);
   const confirmLeave = () => {
-    onLeave();
+    onLeave?.();
     navigation.dispatch(blockedAction);
   };
   return (
@@ -34,7 +34,7 @@ export function LeaveGuard({ title, message, onLeave }: LeaveGuardProps) {
       message={message}
       primaryAction={{ label: 'Keep going', onPress: cancelLeave }}
       secondaryAction={{ label: 'Leave', tone: 'red', onPress: confirmLeave }}
-      onDismiss={cancelLeave}
+      onClose={cancelLeave}
     />
   );
 }

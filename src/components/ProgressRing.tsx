@@ -1,11 +1,12 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedProps, useSharedValue, withTiming } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 
 import { fixedColors } from '@/lib/theme';
 
-const AnimatedCircle = Animated.createAnimatedComponent(Circle);
+import { AfterFirstFrame } from './AfterFirstFrame';
+import { ProgressArc } from './ProgressArc';
+
 const STROKE_WIDTH = 11;
 
 interface ProgressRingProps {
@@ -26,14 +27,6 @@ export function ProgressRing({
   children,
 }: ProgressRingProps) {
   const radius = (size - STROKE_WIDTH) / 2;
-  const circumference = 2 * Math.PI * radius;
-  const shownProgress = useSharedValue(0);
-  useEffect(() => {
-    shownProgress.set(withTiming(Math.min(1, progress), { duration: 700 }));
-  }, [progress, shownProgress]);
-  const arcProps = useAnimatedProps(() => ({
-    strokeDashoffset: circumference * (1 - shownProgress.get()),
-  }));
   const circle = { cx: size / 2, cy: size / 2, r: radius, fill: 'none', strokeWidth: STROKE_WIDTH };
   return (
     <View
@@ -46,12 +39,8 @@ export function ProgressRing({
         <Svg width={size} height={size}>
           <Circle {...circle} stroke={fixedColors.headerTrack} />
           {progress > 0 && (
-            <AnimatedCircle
-              {...circle}
-              stroke={color}
-              strokeLinecap="round"
-              strokeDasharray={circumference}
-              animatedProps={arcProps}
+            <AfterFirstFrame
+              render={() => <ProgressArc {...circle} stroke={color} progress={progress} />}
             />
           )}
         </Svg>

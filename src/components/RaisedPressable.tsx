@@ -21,6 +21,7 @@ interface RaisedPressableProps extends TouchableProps {
   tone?: Tone;
   /** An opaque surface with no outline. Overrides `tone`. */
   solidColors?: SurfaceColors;
+  /** To fill a stretched row, add `flexGrow`. It is no default: native Yoga grows it without limit in a wrapping row. */
   faceStyle?: StyleProp<ViewStyle>;
 }
 
@@ -64,7 +65,6 @@ export function RaisedPressable({
 const styles = StyleSheet.create({
   edge: { position: 'absolute', top: 4, right: 0, bottom: 0, left: 0, borderRadius: 14 },
   face: {
-    flexGrow: 1,
     minHeight: 46,
     marginBottom: 2,
     borderWidth: 2,

@@ -5,6 +5,9 @@ import { KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, useTheme } from '@/lib/theme';
+import { useSaveStatus } from '@/state/persistence';
+
+import { SaveFailureBanner } from './SaveFailureBanner';
 
 interface ScreenProps {
   children: ReactNode;
@@ -12,19 +15,22 @@ interface ScreenProps {
   hasGradientHeader?: boolean;
 }
 
-/** The root of every screen: page colour, status bar, top inset and keyboard avoidance. */
+/** The root of every screen: page colour, status bar, top inset, keyboard avoidance and save failures. */
 export function Screen({ children, hasGradientHeader = false }: ScreenProps) {
   const styles = useStyles();
   const { isDark } = useTheme();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const hasSaveFailed = useSaveStatus((status) => status.hasFailed);
+  const hasColoredTop = hasGradientHeader || hasSaveFailed;
   return (
     // Edge-to-edge Android does not resize the window for the keyboard, so both platforms pad.
     <KeyboardAvoidingView
       behavior="padding"
-      style={[styles.screen, { paddingTop: hasGradientHeader ? 0 : insets.top }]}
+      style={[styles.screen, { paddingTop: hasColoredTop ? 0 : insets.top }]}
     >
-      {isFocused && <StatusBar style={isDark || hasGradientHeader ? 'light' : 'dark'} />}
+      {isFocused && <StatusBar style={isDark || hasColoredTop ? 'light' : 'dark'} />}
+      {isFocused && hasSaveFailed && <SaveFailureBanner />}
       {children}
     </KeyboardAvoidingView>
   );

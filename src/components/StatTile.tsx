@@ -29,6 +29,16 @@ export interface StatTileProps {
   formatValue?: (value: number) => string;
 }
 
+export function createXpStat(xp: number): StatTileProps {
+  return {
+    icon: 'flash',
+    tone: 'amber',
+    label: 'XP',
+    value: xp,
+    formatValue: (shown) => `+${shown.toFixed()}`,
+  };
+}
+
 /** A summary figure that counts up from zero. */
 export function StatTile({
   icon,

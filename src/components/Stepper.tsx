@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -13,6 +13,11 @@ interface StepperProps {
 }
 
 export function Stepper({ noun, value, minimum, maximum, onChange }: StepperProps) {
+  function changeValue(nextValue: number): void {
+    onChange(nextValue);
+    AccessibilityInfo.announceForAccessibility(`${nextValue} ${noun}`);
+  }
+
   return (
     <View style={styles.stepper}>
       <IconButton
@@ -20,9 +25,9 @@ export function Stepper({ noun, value, minimum, maximum, onChange }: StepperProp
         tone="green"
         accessibilityLabel={`Fewer ${noun}`}
         isDisabled={value <= minimum}
-        onPress={() => onChange(value - 1)}
+        onPress={() => changeValue(value - 1)}
       />
-      <Text variant="heading" isCentered aria-live="polite" style={styles.value}>
+      <Text variant="heading" isCentered style={styles.value}>
         {value}
       </Text>
       <IconButton
@@ -30,7 +35,7 @@ export function Stepper({ noun, value, minimum, maximum, onChange }: StepperProp
         tone="green"
         accessibilityLabel={`More ${noun}`}
         isDisabled={value >= maximum}
-        onPress={() => onChange(value + 1)}
+        onPress={() => changeValue(value + 1)}
       />
     </View>
   );

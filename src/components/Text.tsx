@@ -1,4 +1,9 @@
-import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Dimensions,
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+} from 'react-native';
 
 import { fontFamilies } from '@/lib/fonts';
 import { fixedColors, useTheme, type Theme, type Tone } from '@/lib/theme';
@@ -11,6 +16,7 @@ export interface TextProps extends NativeTextProps {
   /** Tells screen readers how to pronounce the text. */
   language?: 'tr' | 'en';
   isCentered?: boolean;
+  maxFontSizeMultiplier?: number;
 }
 
 export function getTextColor(theme: Theme, color: TextColor): string {
@@ -25,21 +31,25 @@ export function Text({
   color = 'primary',
   language,
   isCentered,
+  maxFontSizeMultiplier = variant === 'display' || variant === 'title' ? 1.4 : 2,
   style,
   ...props
 }: TextProps) {
   const theme = useTheme();
-  const isLarge = variant === 'display' || variant === 'title';
+  // A fixed line height does not follow the font when Android caps it or iOS shrinks it to fit.
+  const hasNaturalLineHeight =
+    props.adjustsFontSizeToFit || Dimensions.get('window').fontScale > maxFontSizeMultiplier;
   return (
     <NativeText
       accessibilityLanguage={language}
       lang={language}
-      maxFontSizeMultiplier={isLarge ? 1.4 : 2}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[
         textStyles[variant],
         { color: getTextColor(theme, color) },
         isCentered && styles.centered,
         style,
+        hasNaturalLineHeight && styles.naturalLineHeight,
       ]}
       {...props}
     />
@@ -47,7 +57,7 @@ export function Text({
 }
 
 export const textStyles = StyleSheet.create({
-  display: { fontFamily: fontFamilies.black, fontSize: 38, lineHeight: 48 },
+  display: { fontFamily: fontFamilies.black, fontSize: 38, lineHeight: 52 },
   title: { fontFamily: fontFamilies.black, fontSize: 28, lineHeight: 36 },
   heading: { fontFamily: fontFamilies.bold, fontSize: 20, lineHeight: 27 },
   large: { fontFamily: fontFamilies.semiBold, fontSize: 18, lineHeight: 26 },
@@ -58,4 +68,7 @@ export const textStyles = StyleSheet.create({
   caption: { fontFamily: fontFamilies.bold, fontSize: 12, lineHeight: 16 },
 });
 
-const styles = StyleSheet.create({ centered: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  centered: { textAlign: 'center' },
+  naturalLineHeight: { lineHeight: undefined },
+});

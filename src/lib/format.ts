@@ -13,3 +13,8 @@ export function formatDuration(milliseconds: number): string {
   const seconds = Math.round(milliseconds / 1000);
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }
+
+/** Formats an integer with thousands separators: "12,500". */
+export function formatNumber(value: number): string {
+  return value.toLocaleString('en-GB');
+}

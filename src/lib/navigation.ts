@@ -5,3 +5,9 @@ export function navigateBack(): void {
   if (router.canGoBack()) router.back();
   else router.replace('/');
 }
+
+/** Opens Home with no onboarding screen left behind it. */
+export function leaveOnboarding(): void {
+  if (router.canDismiss()) router.dismissAll();
+  router.replace('/');
+}

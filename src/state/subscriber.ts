@@ -1,6 +1,8 @@
 import { AppState } from 'react-native';
 import { shallow } from 'zustand/shallow';
 
+import { scheduleAfterFrame } from '@/lib/scheduleAfterFrame';
+
 import type { AppData } from './schema';
 import { useAppData } from './store';
 import { useToday } from './today';
@@ -10,18 +12,6 @@ interface SubscriberOptions {
   selectInputs: (data: AppData) => unknown[];
   /** Reads the latest state itself, and must not reject. */
   runTask: () => Promise<void>;
-}
-
-/** Calls `callback` once the next frame has been drawn. Returns the function that cancels it. */
-export function scheduleAfterFrame(callback: () => void): () => void {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const frameId = requestAnimationFrame(() => {
-    timer = setTimeout(callback, 0);
-  });
-  return () => {
-    cancelAnimationFrame(frameId);
-    clearTimeout(timer);
-  };
 }
 
 /**

@@ -1,8 +1,15 @@
 import type { Adapters } from '@/adapters/AdaptersContext';
 
+import { createFakeBackupFiles } from './fakeBackupFiles';
+import { createRecordingNotifier } from '../../dev/adapters/recordingNotifier';
+import { createRecordingWidget } from '../../dev/adapters/recordingWidget';
+
 export function createFakeAdapters(deviceId: string) {
   const secrets = new Map([['deviceId', deviceId]]);
   return {
+    backupFiles: createFakeBackupFiles(),
+    notifier: createRecordingNotifier(),
+    widget: createRecordingWidget(),
     haptics: { playFeedback: jest.fn(async () => undefined) },
     secureStore: {
       getItem: async (key) => secrets.get(key) ?? null,

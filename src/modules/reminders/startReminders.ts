@@ -1,9 +1,10 @@
 import type { Adapters } from '@/adapters/AdaptersContext';
 import type { Notifier } from '@/adapters/notifier';
+import { scheduleAfterFrame } from '@/lib/scheduleAfterFrame';
 import { getSettings } from '@/modules/settings/logic/settings';
 import type { AppData } from '@/state/schema';
 import { updateAppData, useAppData } from '@/state/store';
-import { scheduleAfterFrame, startSubscriber } from '@/state/subscriber';
+import { startSubscriber } from '@/state/subscriber';
 
 import { planReminders, setReminderOn } from './logic/planReminders';
 import { openReminder } from './openReminder';

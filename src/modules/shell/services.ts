@@ -1,6 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { Adapters } from '@/adapters/AdaptersContext';
+import { startReminders } from '@/modules/reminders/startReminders';
+import { startSync } from '@/modules/sync/startSync';
+import { startWidgetUpdates } from '@/modules/widget/startWidgetUpdates';
 import { createDeviceId, setDeviceId, startDeviceIdMirror } from '@/state/deviceId';
 import { startPersistence } from '@/state/persistence';
 import type { LoadResult } from '@/state/storage';
@@ -20,5 +23,6 @@ export function startServices(adapters: Adapters, launchData: LaunchData): () =>
     startDateTracking(),
   ];
   if (!launchData.hasOwnDeviceId) updateAppData((data) => setDeviceId(data, createDeviceId()));
+  stopFunctions.push(startReminders(adapters), startWidgetUpdates(adapters), startSync(adapters));
   return () => stopFunctions.forEach((stop) => stop());
 }

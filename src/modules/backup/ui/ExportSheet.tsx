@@ -58,5 +58,5 @@ export function ExportSheet({ onClose }: { onClose: () => void }) {
           primaryAction: { label: 'Save to a file', onPress: () => void exportBackup('file') },
           secondaryAction: { label: 'Share', onPress: () => void exportBackup('shareSheet') },
         };
-  return <ConfirmSheet {...STEP_TEXTS[step]} {...actions} onDismiss={onClose} />;
+  return <ConfirmSheet {...STEP_TEXTS[step]} {...actions} onClose={onClose} />;
 }

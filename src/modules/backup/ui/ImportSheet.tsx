@@ -1,16 +1,9 @@
 import { format } from 'date-fns/format';
-import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState } from 'react';
 
-import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
-import type { IconName } from '@/components/Icon';
-import { IconBadge } from '@/components/IconBadge';
-import { Text } from '@/components/Text';
-import { useAnnouncement } from '@/components/useAnnouncement';
-import { useIsCompactScreen } from '@/components/useIsCompactScreen';
+import { MessageSheet } from '@/components/MessageSheet';
 import { toLocalDate } from '@/lib/dates';
-import type { Tone } from '@/lib/theme';
 import { hasSession } from '@/modules/sync/logic/session';
 import { summarizeProgress } from '@/modules/sync/logic/summary';
 import type { AppData } from '@/state/schema';
@@ -48,34 +41,6 @@ const PROBLEM_TEXTS: Record<ImportProblem, { title: string; message: string }> =
   },
 };
 
-interface SheetLayoutProps {
-  icon: IconName;
-  tone: Tone;
-  title: string;
-  message: string;
-  onClose: () => void;
-  children: ReactNode;
-}
-
-function SheetLayout({ icon, tone, title, message, onClose, children }: SheetLayoutProps) {
-  const isCompact = useIsCompactScreen();
-  useAnnouncement(title);
-  return (
-    <BottomSheet accessibilityLabel={title} onClose={onClose}>
-      <View style={styles.heading}>
-        {!isCompact && <IconBadge icon={icon} tone={tone} size={56} />}
-        <Text role="heading" variant="heading" isCentered>
-          {title}
-        </Text>
-        <Text color="secondary" isCentered>
-          {message}
-        </Text>
-      </View>
-      {children}
-    </BottomSheet>
-  );
-}
-
 function describeImport(data: AppData, backup: Backup): string {
   const origin = `This backup is from ${format(backup.exportedAt, 'd MMMM yyyy')}.`;
   if (hasSession(data)) return `${origin} Newer progress in your profile will be merged back in.`;
@@ -109,7 +74,7 @@ export function ImportSheet({ pickResult, onClose, onImported }: ImportSheetProp
     const { title, message } =
       PROBLEM_TEXTS['problem' in pickResult ? pickResult.problem : 'notStored'];
     return (
-      <SheetLayout
+      <MessageSheet
         icon="alert-circle"
         tone="red"
         title={title}
@@ -117,13 +82,13 @@ export function ImportSheet({ pickResult, onClose, onImported }: ImportSheetProp
         onClose={onClose}
       >
         <Button label="OK" onPress={onClose} hasTapGuard />
-      </SheetLayout>
+      </MessageSheet>
     );
   }
 
   if (step === 'stored') {
     return (
-      <SheetLayout
+      <MessageSheet
         icon="checkmark-circle"
         tone="green"
         title="Backup imported"
@@ -131,7 +96,7 @@ export function ImportSheet({ pickResult, onClose, onImported }: ImportSheetProp
         onClose={onImported}
       >
         <Button label="Continue" onPress={onImported} hasTapGuard />
-      </SheetLayout>
+      </MessageSheet>
     );
   }
 
@@ -145,7 +110,7 @@ export function ImportSheet({ pickResult, onClose, onImported }: ImportSheetProp
     if (step === 'asking') onClose();
   };
   return (
-    <SheetLayout
+    <MessageSheet
       icon="download-outline"
       tone={isReplacing ? 'amber' : 'green'}
       title={isReplacing ? 'Replace your progress?' : 'Restore this backup?'}
@@ -161,8 +126,6 @@ export function ImportSheet({ pickResult, onClose, onImported }: ImportSheetProp
         hasTapGuard
       />
       <Button label="Cancel" variant="link" onPress={cancelImport} />
-    </SheetLayout>
+    </MessageSheet>
   );
 }
-
-const styles = StyleSheet.create({ heading: { alignItems: 'center', gap: 8, marginBottom: 4 } });

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
 import { Text } from '@/components/Text';
+import { formatNumber } from '@/lib/format';
 import { createThemedStyles } from '@/lib/theme';
-import { formatNumber } from '@/modules/motivation/ui/format';
 import type { ProgressSummary } from '@/modules/sync/logic/summary';
 
 const ROWS = [

@@ -7,7 +7,7 @@ import { ListGroup, ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
 import { TopBar } from '@/components/TopBar';
 import { getApiUrl } from '@/lib/api/client';
-import { leaveOnboarding } from '@/modules/sync/ui/leaveOnboarding';
+import { leaveOnboarding } from '@/lib/navigation';
 
 import { ImportSheet } from './ImportSheet';
 import { useBackupPicker } from './useBackupPicker';

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
+import { SectionCard } from '@/components/SectionCard';
 import { Text } from '@/components/Text';
+import { formatNumber } from '@/lib/format';
 import { fixedColors, useTheme } from '@/lib/theme';
-import { formatNumber } from '@/modules/motivation/ui/format';
-import { SectionCard } from '@/modules/motivation/ui/SectionCard';
 
 import type { CardState } from '../logic/cards';
 import { STATE_LABELS } from '../logic/labels';

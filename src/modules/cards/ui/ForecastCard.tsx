@@ -1,11 +1,11 @@
 import { format } from 'date-fns/format';
 import { View } from 'react-native';
 
+import { SectionCard } from '@/components/SectionCard';
 import { Text } from '@/components/Text';
 import { parseLocalDate } from '@/lib/dates';
 import { formatCount } from '@/lib/format';
 import { createThemedStyles } from '@/lib/theme';
-import { SectionCard } from '@/modules/motivation/ui/SectionCard';
 import { useToday } from '@/state/today';
 
 import type { CardState } from '../logic/cards';

@@ -41,6 +41,7 @@ export function GradeButtons({
             onPress={() => onGrade(grade)}
             solidColors={getSurfaceColors(theme, tone)}
             style={styles.button}
+            faceStyle={styles.face}
           >
             <Text variant="strong" color={tone} numberOfLines={1} adjustsFontSizeToFit>
               {label}
@@ -64,5 +65,6 @@ export function GradeButtons({
 const styles = StyleSheet.create({
   interval: { fontSize: 13 },
   row: { flexDirection: 'row', gap: 8 },
+  face: { flexGrow: 1 },
   button: { flex: 1, minHeight: GRADE_BUTTON_HEIGHT },
 });

@@ -47,7 +47,8 @@ function CardStep({ cardKey, onGrade }: { cardKey: CardKey; onGrade: (grade: Gra
   const revealCard = () => setIsRevealed(true);
   return (
     <>
-      <View style={styles.cardArea}>
+      {/* A native view of its own, or iOS rotates half of the card behind the page. */}
+      <View collapsable={false} style={styles.cardArea}>
         <Flashcard card={card} isRevealed={isRevealed} onReveal={revealCard} />
       </View>
       <Footer>

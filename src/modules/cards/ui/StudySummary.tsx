@@ -1,5 +1,6 @@
 import { Button } from '@/components/Button';
 import { ListGroup, ListRow } from '@/components/ListRow';
+import { createXpStat } from '@/components/StatTile';
 import { SummaryScreen } from '@/components/SummaryScreen';
 import { formatCount, formatPercent } from '@/lib/format';
 import { navigateBack } from '@/lib/navigation';
@@ -29,13 +30,7 @@ export function StudySummary({ run, onUndo }: { run: StudyRun; onUndo: () => voi
       title="Harika!"
       subtitle={`Wonderful. ${formatCount(finishedCount, 'card')} studied.`}
       stats={[
-        {
-          icon: 'flash',
-          tone: 'amber',
-          label: 'XP',
-          value: xp,
-          formatValue: (value) => `+${value.toFixed()}`,
-        },
+        createXpStat(xp),
         {
           icon: 'locate',
           tone: 'green',

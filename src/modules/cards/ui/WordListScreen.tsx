@@ -10,10 +10,9 @@ import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { TopBar } from '@/components/TopBar';
 import { useAnnouncement } from '@/components/useAnnouncement';
-import { formatCount } from '@/lib/format';
+import { formatCount, formatNumber } from '@/lib/format';
 import { createThemedStyles } from '@/lib/theme';
 import type { Word } from '@/modules/course/data/schema';
-import { formatNumber } from '@/modules/motivation/ui/format';
 import { useAppData } from '@/state/store';
 import { useToday } from '@/state/today';
 

@@ -1,6 +1,7 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AfterFirstFrame } from '@/components/AfterFirstFrame';
 import { Card } from '@/components/Card';
 import { SpeakButton } from '@/components/SpeakButton';
 import { Text } from '@/components/Text';
@@ -9,15 +10,6 @@ import { useToday } from '@/state/today';
 
 import { WordSheet } from './WordSheet';
 import { getWordOfTheDay } from '../logic/wordOfTheDay';
-
-function useIsAfterFirstFrame(): boolean {
-  const [isAfterFirstFrame, setIsAfterFirstFrame] = useState(false);
-  useEffect(() => {
-    const frameId = requestAnimationFrame(() => setIsAfterFirstFrame(true));
-    return () => cancelAnimationFrame(frameId);
-  }, []);
-  return isAfterFirstFrame;
-}
 
 function WordOfTheDay() {
   const word = getWordOfTheDay(useToday());
@@ -55,10 +47,9 @@ function WordOfTheDay() {
 
 /** The first frame draws only the empty card, so that launch does not wait for words.json. */
 export function WordOfTheDayCard() {
-  const isAfterFirstFrame = useIsAfterFirstFrame();
   return (
     <Card tone="amber" style={styles.card}>
-      {isAfterFirstFrame && <WordOfTheDay />}
+      <AfterFirstFrame render={() => <WordOfTheDay />} />
     </Card>
   );
 }

@@ -123,7 +123,6 @@ export function DialoguePlayer({ conversation, onRestart }: DialoguePlayerProps)
         <LeaveGuard
           title="Leave this conversation?"
           message={`It will start from the beginning next time. Reach an ending to earn ${CONVERSATION_XP} XP.`}
-          onLeave={() => setDraft('')}
         />
       )}
     </Screen>

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { Button } from '@/components/Button';
 import type { IconName } from '@/components/Icon';
 import { ListGroup, ListRow } from '@/components/ListRow';
+import { createXpStat } from '@/components/StatTile';
 import { SummaryScreen } from '@/components/SummaryScreen';
 import { navigateBack } from '@/lib/navigation';
 import { DailyGoalCard } from '@/modules/motivation/ui/DailyGoalCard';
@@ -28,13 +29,7 @@ export function DialogueSummary({
       title="Ağzına sağlık!"
       subtitle="Well said. Conversation complete."
       stats={[
-        {
-          icon: 'flash',
-          tone: 'amber',
-          label: 'XP',
-          value: CONVERSATION_XP,
-          formatValue: (xp) => `+${xp.toFixed()}`,
-        },
+        createXpStat(CONVERSATION_XP),
         { icon: 'chatbubble', tone: 'blue', label: 'Replies', value: turns.length },
         {
           icon: 'create',

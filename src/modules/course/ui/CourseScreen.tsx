@@ -70,7 +70,7 @@ export function CourseScreen() {
             tone: 'blue',
             onPress: openSkipTest,
           }}
-          onDismiss={closeNotice}
+          onClose={closeNotice}
         />
       )}
     </Screen>

@@ -6,8 +6,8 @@ import { memoizeByReference } from '@/lib/memoize';
 import { createThemedStyles } from '@/lib/theme';
 
 export const TABLE_FONT_SIZE = 14;
-const CHARACTER_WIDTH = TABLE_FONT_SIZE * 0.56;
-const CELL_PADDING = 7;
+const CHARACTER_WIDTH = TABLE_FONT_SIZE * 0.535;
+const CELL_PADDING = 6;
 /** The screen's side padding and the table's border. */
 const SIDE_INSETS = 34;
 

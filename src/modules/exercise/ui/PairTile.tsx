@@ -68,7 +68,7 @@ function hasLongWord(text: string): boolean {
 const styles = StyleSheet.create({
   frame: { flex: 1 },
   tile: { flexGrow: 1 },
-  face: { minHeight: 58, paddingHorizontal: 4, paddingVertical: 6 },
+  face: { flexGrow: 1, minHeight: 58, paddingHorizontal: 4, paddingVertical: 6 },
   verdict: { position: 'absolute', top: 2, right: 4 },
   smallText: { fontSize: 14, lineHeight: 19 },
 });

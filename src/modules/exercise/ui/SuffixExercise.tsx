@@ -3,6 +3,7 @@ import { Text as NativeText, View } from 'react-native';
 import { Card } from '@/components/Card';
 import { PopIn } from '@/components/PopIn';
 import { Text } from '@/components/Text';
+import { useAnnouncement } from '@/components/useAnnouncement';
 import { useIsCompactScreen } from '@/components/useIsCompactScreen';
 import { createThemedStyles, useTheme, type Tone } from '@/lib/theme';
 import { getSuffixSegments } from '@/modules/grading/logic/suffixWord';
@@ -24,10 +25,11 @@ function getSuffixTone(index: number): Tone {
 function BuiltWord({ segments }: { segments: string[] }) {
   const theme = useTheme();
   const [stem, ...suffixes] = segments;
+  useAnnouncement(suffixes.length > 0 ? segments.join('') : undefined);
   const availableWidth = useIsCompactScreen() ? 240 : 300;
   const fontSize = Math.min(38, availableWidth / (segments.join('').length * 0.58));
   return (
-    <Text variant="display" language="tr" isCentered aria-live="polite" style={{ fontSize }}>
+    <Text variant="display" language="tr" isCentered style={{ fontSize }}>
       {stem}
       {suffixes.map((suffix, index) => (
         <NativeText key={index} style={{ color: theme.tones[getSuffixTone(index)].text }}>

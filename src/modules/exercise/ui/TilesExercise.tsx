@@ -70,13 +70,14 @@ export function TilesExercise(props: ExerciseProps<'tiles'>) {
   }
 
   return (
-    <ExerciseLayout
-      exercise={exercise}
-      isTest={isTest}
-      prompt={<SpeechBubble text={exercise.prompt} language="en" />}
-      visibleInputOffset={feedback && answerHeight + 8}
-    >
-      <GestureHandlerRootView style={styles.gestureRoot}>
+    // Outside the scroll view, or Android gives a vertical drag to the scroll view.
+    <GestureHandlerRootView>
+      <ExerciseLayout
+        exercise={exercise}
+        isTest={isTest}
+        prompt={<SpeechBubble text={exercise.prompt} language="en" />}
+        visibleInputOffset={feedback && answerHeight + 8}
+      >
         <View ref={boardRef} collapsable={false} style={styles.board}>
           <View
             role="group"
@@ -101,13 +102,12 @@ export function TilesExercise(props: ExerciseProps<'tiles'>) {
             )}
           </View>
         </View>
-      </GestureHandlerRootView>
-    </ExerciseLayout>
+      </ExerciseLayout>
+    </GestureHandlerRootView>
   );
 }
 
 const useStyles = createThemedStyles((theme) => ({
-  gestureRoot: { flexGrow: 0 },
   board: { gap: 20 },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: 8 },
   answer: {

@@ -2,20 +2,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Footer } from '@/components/Footer';
-import { Icon } from '@/components/Icon';
+import { HaloIcon } from '@/components/HaloIcon';
 import { ListGroup, ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
 import { ScrollArea } from '@/components/ScrollArea';
-import { Star } from '@/components/Star';
 import { Text } from '@/components/Text';
 import { TopBar } from '@/components/TopBar';
 import { useIsCompactScreen } from '@/components/useIsCompactScreen';
-import { solidColors, useTheme } from '@/lib/theme';
 import { getMetWordIds } from '@/modules/cards/logic/metWords';
 import { useAppData } from '@/state/store';
 
 export function RoundIntro({ onStart }: { onStart: () => void }) {
-  const theme = useTheme();
   const isCompact = useIsCompactScreen();
   const hasMetWords = useAppData((data) => getMetWordIds(data).size > 0);
   return (
@@ -23,13 +20,7 @@ export function RoundIntro({ onStart }: { onStart: () => void }) {
       <TopBar action="close" />
       <ScrollArea contentContainerStyle={styles.content}>
         <View style={styles.header}>
-          {!isCompact && (
-            <Star size={148} fill={theme.tones.violet.badge}>
-              <Star size={96} fill={solidColors.violet.fill}>
-                <Icon name="timer" size={40} color="white" />
-              </Star>
-            </Star>
-          )}
+          {!isCompact && <HaloIcon icon="timer" tone="violet" />}
           <Text role="heading" variant="title" isCentered>
             Speed round
           </Text>

@@ -98,7 +98,7 @@ export function RoundPlayer({ onRestart, onCancel }: RoundPlayerProps) {
             onPress: () => updateRound(resumeRound),
           }}
           secondaryAction={{ label: 'End round', tone: 'red', onPress: endRound }}
-          onDismiss={() => updateRound(resumeRound)}
+          onClose={() => updateRound(resumeRound)}
         />
       )}
     </Screen>

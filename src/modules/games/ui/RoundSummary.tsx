@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { ListGroup } from '@/components/ListRow';
 import { SpeakButton } from '@/components/SpeakButton';
+import { createXpStat } from '@/components/StatTile';
 import { SummaryScreen } from '@/components/SummaryScreen';
 import { Text } from '@/components/Text';
 import { formatCount, formatPercent } from '@/lib/format';
@@ -65,13 +66,7 @@ export function RoundSummary({ answers, previousBest, onRestart }: RoundSummaryP
       {...getHeadline(score, previousBest)}
       isMuted={score === 0}
       stats={[
-        {
-          icon: 'flash',
-          tone: 'amber',
-          label: 'XP',
-          value: score,
-          formatValue: (xp) => `+${xp.toFixed()}`,
-        },
+        createXpStat(score),
         {
           icon: 'locate',
           tone: 'green',

@@ -3,10 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { GradientScrollArea } from '@/components/GradientScrollArea';
 import { Screen } from '@/components/Screen';
+import { useCardsDetail } from '@/modules/cards/ui/useCardsDetail';
+import { WordOfTheDayCard } from '@/modules/cards/ui/WordOfTheDayCard';
 import { getCourseProgress } from '@/modules/course/logic/progress';
 import { TestBanner } from '@/modules/course/ui/TestBanner';
 import { listMissedExerciseIds } from '@/modules/lesson/logic/missedItems';
+import { getCounterBest } from '@/modules/motivation/logic/counters';
 import { getSettings } from '@/modules/settings/logic/settings';
+import { ExpiredSessionPrompt } from '@/modules/sync/ui/ExpiredSessionPrompt';
 import { useAppData } from '@/state/store';
 
 import { HomeHeader } from './HomeHeader';
@@ -15,6 +19,8 @@ import { ShortcutTile } from './ShortcutTile';
 
 export function HomeScreen() {
   const missedCount = useAppData((data) => listMissedExerciseIds(data).length);
+  const cardsDetail = useCardsDetail();
+  const bestScore = useAppData((data) => getCounterBest(data, 'speedRoundBest'));
   const isUnplaced = useAppData(
     (data) => !getSettings(data).placementDone && getCourseProgress(data).size === 0
   );
@@ -24,13 +30,28 @@ export function HomeScreen() {
         <HomeHeader />
         <View style={styles.content}>
           <NextStepCard />
+          <ExpiredSessionPrompt />
           <View style={styles.shortcuts}>
+            <ShortcutTile
+              icon="albums"
+              tone="blue"
+              title="Cards"
+              detail={cardsDetail}
+              href="/cards"
+            />
             <ShortcutTile
               icon="refresh"
               tone="red"
               title="Practise"
               detail={`${missedCount} missed`}
               href="/practise"
+            />
+            <ShortcutTile
+              icon="game-controller"
+              tone="violet"
+              title="Games"
+              detail={bestScore > 0 ? `Best ${bestScore}` : 'Play'}
+              href="/games"
             />
           </View>
           {isUnplaced && (
@@ -40,6 +61,7 @@ export function HomeScreen() {
               onPress={() => router.navigate('/placement')}
             />
           )}
+          <WordOfTheDayCard />
         </View>
       </GradientScrollArea>
     </Screen>

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 
 import { Button } from '@/components/Button';
 import { ListGroup, ListRow } from '@/components/ListRow';
-import type { StatTileProps } from '@/components/StatTile';
+import { createXpStat, type StatTileProps } from '@/components/StatTile';
 import { SummaryScreen } from '@/components/SummaryScreen';
 import { formatCount, formatDuration, formatPercent } from '@/lib/format';
 import { navigateBack } from '@/lib/navigation';
@@ -22,13 +22,7 @@ interface RunSummaryProps {
 
 function listStats(run: Run): StatTileProps[] {
   return [
-    {
-      icon: 'flash',
-      tone: 'amber',
-      label: 'XP',
-      value: run.xp,
-      formatValue: (xp) => `+${xp.toFixed()}`,
-    },
+    createXpStat(run.xp),
     {
       icon: 'locate',
       tone: 'green',

@@ -3,11 +3,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { ProgressBar } from '@/components/ProgressBar';
+import { SectionCard } from '@/components/SectionCard';
 import { Text } from '@/components/Text';
 
 import { AchievementTile } from './AchievementTile';
 import { formatProgress, formatUnlockCount } from './format';
-import { SectionCard } from './SectionCard';
 import { listNextUnlocks, listRecentUnlocks, type AchievementStatus } from '../logic/achievements';
 
 const BADGE_COUNT = 5;

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Screen } from '@/components/Screen';
 import { ScrollArea } from '@/components/ScrollArea';
+import { SectionCard } from '@/components/SectionCard';
 import { Text } from '@/components/Text';
 import { TopBar } from '@/components/TopBar';
 import { useToday } from '@/state/today';
@@ -11,7 +12,6 @@ import { useToday } from '@/state/today';
 import { ACHIEVEMENT_CATEGORIES, getCategory } from './achievementCategories';
 import { AchievementTile } from './AchievementTile';
 import { formatUnlockCount } from './format';
-import { SectionCard } from './SectionCard';
 import { useFocusedAppData } from './useFocusedAppData';
 import { isUnlocked, listAchievementStatuses } from '../logic/achievements';
 

@@ -2,38 +2,15 @@ import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { GradientHeader } from '@/components/GradientPanel';
-import { Icon, type IconName } from '@/components/Icon';
+import { HeaderStat } from '@/components/HeaderStat';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import type { LocalDate } from '@/lib/dates';
-import { fixedColors } from '@/lib/theme';
 import { getMetWordIds } from '@/modules/cards/logic/metWords';
 import type { AppData } from '@/state/schema';
 
-import { formatNumber } from './format';
 import { getTotalXp } from '../logic/days';
 import { getStreak } from '../logic/streak';
-
-function HeaderStat({ icon, label, value }: { icon: IconName; label: string; value: number }) {
-  return (
-    <View
-      accessible
-      role="img"
-      accessibilityLabel={`${label}: ${formatNumber(value)}`}
-      style={styles.stat}
-    >
-      <View style={styles.statValue}>
-        <Icon name={icon} size={18} color="gold" />
-        <Text variant="heading" color="white">
-          {formatNumber(value)}
-        </Text>
-      </View>
-      <Text variant="caption" color="white">
-        {label}
-      </Text>
-    </View>
-  );
-}
 
 export function MeHeader({ data, today }: { data: AppData; today: LocalDate }) {
   return (
@@ -67,12 +44,4 @@ const styles = StyleSheet.create({
     marginRight: -8,
   },
   stats: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  stat: {
-    flexGrow: 1,
-    minWidth: '30%',
-    padding: 10,
-    borderRadius: 14,
-    backgroundColor: fixedColors.headerPanel,
-  },
-  statValue: { flexDirection: 'row', alignItems: 'center', gap: 4 },
 });

@@ -4,6 +4,7 @@ import { AccessibilityInfo, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
+import { SectionCard } from '@/components/SectionCard';
 import { Text } from '@/components/Text';
 import { addLocalDays, parseLocalDate, type LocalDate } from '@/lib/dates';
 import { formatCount } from '@/lib/format';
@@ -11,7 +12,6 @@ import { createThemedStyles } from '@/lib/theme';
 import type { AppData } from '@/state/schema';
 
 import { HeatMap } from './HeatMap';
-import { SectionCard } from './SectionCard';
 import {
   DAYS_PER_PAGE,
   getCalendarStart,

@@ -2,15 +2,15 @@ import { format } from 'date-fns/format';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Rect } from 'react-native-svg';
 
+import { SectionCard } from '@/components/SectionCard';
 import { Text } from '@/components/Text';
 import { listWeekDates, parseLocalDate, WEEKDAY_INITIALS, type LocalDate } from '@/lib/dates';
+import { formatNumber } from '@/lib/format';
 import { fixedColors, useTheme } from '@/lib/theme';
 import { getSettings } from '@/modules/settings/logic/settings';
 import type { AppData } from '@/state/schema';
 
-import { formatNumber } from './format';
 import { getHeatColors } from './heatColors';
-import { SectionCard } from './SectionCard';
 import { getHeatLevel } from '../logic/calendar';
 import { getDayTotals, isGoalMet, type DayLog } from '../logic/days';
 

@@ -1,9 +1,6 @@
-import { isUnlocked, type AchievementStatus } from '../logic/achievements';
+import { formatNumber } from '@/lib/format';
 
-/** Formats an integer with thousands separators: "12,500". */
-export function formatNumber(value: number): string {
-  return value.toLocaleString('en-GB');
-}
+import { isUnlocked, type AchievementStatus } from '../logic/achievements';
 
 export function formatProgress({ achievement, value }: AchievementStatus): string {
   return `${formatNumber(value)} of ${formatNumber(achievement.rule.threshold)}`;

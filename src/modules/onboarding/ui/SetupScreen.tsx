@@ -15,7 +15,7 @@ import { Stepper } from '@/components/Stepper';
 import { Text } from '@/components/Text';
 import { TopBar } from '@/components/TopBar';
 import { useIsCompactScreen } from '@/components/useIsCompactScreen';
-import { navigateBack } from '@/lib/navigation';
+import { leaveOnboarding, navigateBack } from '@/lib/navigation';
 import { LESSONS } from '@/modules/course/data/outline';
 import { DEFAULT_SETTINGS } from '@/modules/settings/logic/settings';
 import { ChoiceGroup, DIRECTION_CHOICES, XP_GOAL_CHOICES } from '@/modules/settings/ui/ChoiceGroup';
@@ -137,8 +137,7 @@ export function SetupScreen() {
 
   function finishSetup(isPlacementChosen: boolean): void {
     updateAppData((data) => completeOnboarding(data, getValues()));
-    if (router.canDismiss()) router.dismissAll();
-    router.replace('/');
+    leaveOnboarding();
     if (isPlacementChosen) router.push('/placement');
   }
 

@@ -7,11 +7,11 @@ import { getExerciseUnitId, getUnit, listLevelUnits } from '@/modules/course/dat
 import { getCourseProgress, isUnitFinished } from '@/modules/course/logic/progress';
 import type { AppData } from '@/state/schema';
 
+import { testSituation } from './progressArbitrary';
 import { listUnfinishedEarlierLevels } from '../logic/drawSkipTest';
 import { getQuestionLevel } from '../logic/levelFinder';
 import { listEligibleExercises } from '../logic/questionPool';
 import { startSkipTest } from '../logic/startAttempt';
-import { testSituation } from './progressArbitrary';
 
 const ATTEMPT_COUNT = 5;
 

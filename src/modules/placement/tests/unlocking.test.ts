@@ -19,8 +19,8 @@ import {
 } from '@tests/support/learner';
 import { simulateKills } from '@tests/support/simulateKills';
 
-import { startSkipTest } from '../logic/startAttempt';
 import { testSituation } from './progressArbitrary';
+import { startSkipTest } from '../logic/startAttempt';
 
 const learner = createLearner();
 

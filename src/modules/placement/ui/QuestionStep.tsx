@@ -60,6 +60,6 @@ export function QuestionStep({ questionId, seed, isLast }: QuestionStepProps) {
 }
 
 const styles = StyleSheet.create({
-  footer: { flexDirection: 'row', gap: 10 },
+  footer: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   button: { flex: 1 },
 });

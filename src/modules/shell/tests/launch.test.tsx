@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
-import { unitLoaders } from '@content/generated/loaders';
 import { loadAppData } from '@/state/storage';
 import { useAppData } from '@/state/store';
+import { unitLoaders } from '@content/generated/loaders';
 import { createFakeAdapters } from '@tests/support/fakeAdapters';
 import { createLearner, playLessons } from '@tests/support/learner';
 import { launchApp, pressButton, renderApp, storeAppData } from '@tests/support/renderApp';

@@ -1,16 +1,14 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
-import { Stack } from 'expo-router';
+import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { fontAssets } from '@/lib/fonts';
 import { useTheme } from '@/lib/theme';
 import { CelebrationOverlay } from '@/modules/motivation/ui/CelebrationOverlay';
 
 import { LaunchProblemView } from './LaunchProblemView';
-import { SaveFailureBanner } from './SaveFailureBanner';
 import { useLaunch } from './useLaunch';
 
 void preventAutoHideAsync();
@@ -26,18 +24,15 @@ export function RootLayout() {
 
   if (isLoading) return null;
   if (status !== 'ready') return <LaunchProblemView problem={status} onRetry={retryLaunch} />;
+  const navigationTheme = {
+    ...DefaultTheme,
+    dark: theme.isDark,
+    colors: { ...DefaultTheme.colors, background: theme.page },
+  };
   return (
-    <View style={styles.root}>
-      <SaveFailureBanner>
-        <View style={styles.root}>
-          <Stack
-            screenOptions={{ headerShown: false, contentStyle: { backgroundColor: theme.page } }}
-          />
-          <CelebrationOverlay />
-        </View>
-      </SaveFailureBanner>
-    </View>
+    <ThemeProvider value={navigationTheme}>
+      <Stack screenOptions={{ headerShown: false }} />
+      <CelebrationOverlay />
+    </ThemeProvider>
   );
 }
-
-const styles = StyleSheet.create({ root: { flex: 1 } });

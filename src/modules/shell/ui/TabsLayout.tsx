@@ -12,6 +12,9 @@ const TAB_BAR_HEIGHT = 58;
 const TABS = [
   { name: 'index', title: 'Home', icon: 'home' },
   { name: 'course', title: 'Course', icon: 'map' },
+  { name: 'cards', title: 'Cards', icon: 'albums' },
+  { name: 'games', title: 'Games', icon: 'game-controller' },
+  { name: 'me', title: 'Me', icon: 'person' },
 ] as const;
 
 export function TabsLayout() {

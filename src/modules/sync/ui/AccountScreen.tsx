@@ -135,7 +135,7 @@ export function AccountScreen({ websiteUrl, onDeletionFinished, onContinue }: Ac
             onPress: () => void signOut(secureStore),
           }}
           secondaryAction={{ label: 'Stay signed in', onPress: closeSheet }}
-          onDismiss={closeSheet}
+          onClose={closeSheet}
         />
       )}
       {openSheet === 'delete' && (

@@ -149,7 +149,7 @@ export function AuthScreen({ initialNotice }: { initialNotice?: NoticeProps }) {
             tone: 'red',
             onPress: () => resolvePendingAccount('replace'),
           }}
-          onDismiss={() => resolvePendingAccount()}
+          onClose={() => resolvePendingAccount()}
         />
       )}
     </Screen>

@@ -48,7 +48,7 @@ export function DeleteProfileSheet({ onFinished, onClose }: DeleteProfileSheetPr
         onPress: () => void confirmDeletion(),
       }}
       secondaryAction={{ label: 'Keep my profile', onPress: cancelDeletion }}
-      onDismiss={cancelDeletion}
+      onClose={cancelDeletion}
     />
   );
 }

@@ -2,14 +2,13 @@ import { useState } from 'react';
 
 import { MessageScreen } from '@/components/MessageScreen';
 import { getApiUrl } from '@/lib/api/client';
-import { navigateBack } from '@/lib/navigation';
+import { navigateBack , leaveOnboarding } from '@/lib/navigation';
 import type { AppData } from '@/state/schema';
 import { useAppData } from '@/state/store';
 
 import type { DeletionOutcome } from '../account';
 import { AccountScreen } from './AccountScreen';
 import { AuthScreen } from './AuthScreen';
-import { leaveOnboarding } from './leaveOnboarding';
 import type { NoticeProps } from './Notice';
 
 const EXPIRED_NOTICE: NoticeProps = {

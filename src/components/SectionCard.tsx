@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '@/components/Card';
-import { Text } from '@/components/Text';
+import { Card } from './Card';
+import { Text } from './Text';
 
 interface SectionCardProps {
   title: string;
