@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 export type Tone = 'green' | 'red' | 'blue' | 'amber' | 'violet';
 export type Gradient = readonly [string, string, ...string[]];
@@ -48,7 +48,7 @@ export const levelColors = {
   C2: '#B45309',
 } as const;
 
-const lightTheme = {
+export const lightTheme = {
   isDark: false,
   page: '#F9FAFB',
   card: '#FFFFFF',
@@ -115,12 +115,10 @@ export const darkTheme: Theme = {
   },
 };
 
-/** Forces a theme on a subtree, as the dark test mode does. */
-export const ThemeOverrideContext = createContext<Theme | undefined>(undefined);
+export const ThemeContext = createContext(lightTheme);
 
 export function useTheme(): Theme {
-  const colorScheme = useColorScheme();
-  return use(ThemeOverrideContext) ?? (colorScheme === 'dark' ? darkTheme : lightTheme);
+  return use(ThemeContext);
 }
 
 /** Returns a hook that gives the style sheet of the current theme, built once per theme. */

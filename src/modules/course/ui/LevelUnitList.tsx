@@ -11,6 +11,9 @@ import type { Level } from '../data/levels';
 import { listLevelUnits } from '../data/outline';
 import { findNextLesson, isUnitFinished, type CourseProgress } from '../logic/progress';
 
+/** A unit card fills most of a screen, so a short distance is enough and keeps the first frame light. */
+const DRAW_DISTANCE = 60;
+
 interface LevelUnitListProps {
   level: Level;
   progress: CourseProgress;
@@ -26,6 +29,7 @@ export function LevelUnitList({ level, progress, onLockedPress }: LevelUnitListP
     <FlashList
       key={`${level}:${currentIndex}`}
       data={units}
+      drawDistance={DRAW_DISTANCE}
       extraData={progress}
       keyExtractor={(unit) => String(unit.id)}
       initialScrollIndex={currentIndex > 0 ? currentIndex : undefined}

@@ -12,6 +12,11 @@ const MIN_DRAG_DISTANCE = 8;
 /** A press this soon after a drop is the end of the drag, not a tap. */
 const DROP_PRESS_MS = 150;
 
+function getTime(): number {
+  'worklet';
+  return Date.now();
+}
+
 interface DraggableTileProps extends Omit<ComponentProps<typeof Tile>, 'style'> {
   boardRef: RefObject<View | null>;
   /** Reports the tile's rectangle on the board, and returns where it was last seen. */
@@ -61,7 +66,7 @@ export function DraggableTile({
     })
     .onEnd(({ translationX, translationY }, isCompleted) => {
       isDragging.set(false);
-      droppedAt.set(Date.now());
+      droppedAt.set(getTime());
       offsetX.set(withSpring(0, SPRING));
       offsetY.set(withSpring(0, SPRING));
       if (isCompleted) scheduleOnRN(onDrop, { x: translationX, y: translationY });
@@ -84,7 +89,7 @@ export function DraggableTile({
             <Tile
               {...tileProps}
               onPress={() => {
-                if (Date.now() - droppedAt.get() > DROP_PRESS_MS) onPress();
+                if (getTime() - droppedAt.get() > DROP_PRESS_MS) onPress();
               }}
             />
           </Animated.View>

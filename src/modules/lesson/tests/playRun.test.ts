@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { loadExercise } from '@/modules/course/data/content';
 import { getLesson, getUnit, LESSONS } from '@/modules/course/data/outline';

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 
 import { Screen } from '@/components/Screen';
-import { darkTheme, ThemeOverrideContext } from '@/lib/theme';
+import { darkTheme, ThemeContext } from '@/lib/theme';
 
 /** A screen in test mode, which is dark whatever the system theme. */
 export function TestScreen({ children }: { children: ReactNode }) {
   return (
-    <ThemeOverrideContext value={darkTheme}>
+    <ThemeContext value={darkTheme}>
       <Screen>{children}</Screen>
-    </ThemeOverrideContext>
+    </ThemeContext>
   );
 }

@@ -4,6 +4,7 @@ import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect } from 'react';
 
+import { SystemThemeProvider } from '@/components/SystemThemeProvider';
 import { fontAssets } from '@/lib/fonts';
 import { useTheme } from '@/lib/theme';
 import { CelebrationOverlay } from '@/modules/motivation/ui/CelebrationOverlay';
@@ -13,7 +14,7 @@ import { useLaunch } from './useLaunch';
 
 void preventAutoHideAsync();
 
-export function RootLayout() {
+function AppNavigator() {
   const theme = useTheme();
   const { status, retryLaunch } = useLaunch();
   const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...Ionicons.font });
@@ -34,5 +35,13 @@ export function RootLayout() {
       <Stack screenOptions={{ headerShown: false }} />
       <CelebrationOverlay />
     </ThemeProvider>
+  );
+}
+
+export function RootLayout() {
+  return (
+    <SystemThemeProvider>
+      <AppNavigator />
+    </SystemThemeProvider>
   );
 }
