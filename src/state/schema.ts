@@ -107,6 +107,12 @@ export const appDataSchema = z.object({
   sync: syncSchema,
 });
 
+/** Names the live slot of each stored section. See storage.ts. */
+export const manifestSchema = z.object({
+  version: z.int().min(1),
+  slots: z.partialRecord(appDataSchema.keyof(), z.enum(['a', 'b'])),
+});
+
 export type AppData = z.infer<typeof appDataSchema>;
 export type SectionName = keyof AppData;
 export type Settings = z.infer<typeof settingsSchema>;

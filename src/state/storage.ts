@@ -4,10 +4,10 @@
  * Each section has two slots. A save writes changed sections to their idle slots and then commits
  * by rewriting the manifest, which names the live slots. A kill before that leaves the old state.
  */
-import * as z from 'zod';
+import type { ZodError } from 'zod';
 
 import { createInitialData } from './initialData';
-import { appDataSchema, type AppData, type SectionName } from './schema';
+import { appDataSchema, manifestSchema, type AppData, type SectionName } from './schema';
 
 export const STORAGE_VERSION = 1;
 const MANIFEST_KEY = 'adim:manifest';
@@ -37,12 +37,8 @@ export interface LoadResult {
 
 export class NewerVersionError extends Error {}
 
-const SECTION_NAMES = appDataSchema.keyof().options;
-const versionSchema = z.object({ version: z.int() });
-const manifestSchema = z.object({
-  version: z.literal(STORAGE_VERSION),
-  slots: z.partialRecord(appDataSchema.keyof(), z.enum(['a', 'b'])),
-});
+// Not taken from the schema, so that a first launch, with nothing to validate, does not load zod.
+const SECTION_NAMES = Object.keys(createInitialData('')) as SectionName[];
 
 function getSlotKey(name: SectionName, slot: Slot): string {
   return `adim:${name}:${slot}`;
@@ -59,7 +55,8 @@ function parseJsonOrUndefined(text: string): unknown {
 /** Returns the live slots, or undefined if `text` is not a valid manifest. */
 function parseManifest(text: string): Slots | undefined {
   const json = parseJsonOrUndefined(text);
-  const version = versionSchema.safeParse(json).data?.version ?? STORAGE_VERSION;
+  const version =
+    manifestSchema.pick({ version: true }).safeParse(json).data?.version ?? STORAGE_VERSION;
   if (version > STORAGE_VERSION) {
     throw new NewerVersionError(`Stored version ${version} exceeds ${STORAGE_VERSION}`);
   }
@@ -78,7 +75,7 @@ async function findOccupiedSlots(store: KeyValueStore): Promise<Slots> {
 }
 
 /** Returns the section without its invalid entries, or undefined if no valid section remains. */
-function salvageSection(name: SectionName, json: unknown, error: z.ZodError): unknown {
+function salvageSection(name: SectionName, json: unknown, error: ZodError): unknown {
   const invalidKeys = new Set(error.issues.map((issue) => issue.path[0]));
   if (invalidKeys.has(undefined)) return undefined;
   const validEntries = Object.entries(json as object).filter(([key]) => !invalidKeys.has(key));
