@@ -19,6 +19,13 @@ export interface TextProps extends NativeTextProps {
   maxFontSizeMultiplier?: number;
 }
 
+/** Large type grows less than body text, as in the platforms' own type scales. */
+const MAX_FONT_SCALES: Partial<Record<keyof typeof textStyles, number>> = {
+  display: 1.4,
+  title: 1.4,
+  heading: 1.7,
+};
+
 export function getTextColor(theme: Theme, color: TextColor): string {
   if (color === 'primary') return theme.text;
   if (color === 'secondary') return theme.secondaryText;
@@ -31,7 +38,7 @@ export function Text({
   color = 'primary',
   language,
   isCentered,
-  maxFontSizeMultiplier = variant === 'display' || variant === 'title' ? 1.4 : 2,
+  maxFontSizeMultiplier = MAX_FONT_SCALES[variant] ?? 2,
   style,
   ...props
 }: TextProps) {

@@ -29,7 +29,7 @@ function BuiltWord({ segments }: { segments: string[] }) {
   const availableWidth = useIsCompactScreen() ? 240 : 300;
   const fontSize = Math.min(38, availableWidth / (segments.join('').length * 0.58));
   return (
-    <Text variant="display" language="tr" isCentered style={{ fontSize }}>
+    <Text variant="display" language="tr" isCentered allowFontScaling={false} style={{ fontSize }}>
       {stem}
       {suffixes.map((suffix, index) => (
         <NativeText key={index} style={{ color: theme.tones[getSuffixTone(index)].text }}>
@@ -43,7 +43,13 @@ function BuiltWord({ segments }: { segments: string[] }) {
 function Meaning({ text }: { text?: string }) {
   const styles = useStyles();
   return (
-    <Text variant="secondary" color="secondary" isCentered style={styles.meaning}>
+    <Text
+      variant="secondary"
+      color="secondary"
+      isCentered
+      maxFontSizeMultiplier={1.4}
+      style={styles.meaning}
+    >
       {text}
     </Text>
   );
