@@ -1,5 +1,6 @@
 import { loadWords } from '@/modules/cards/data/words';
 import { inspectScreen } from '@tests/support/browser/inspectScreen';
+import { stubTurkishVoice } from '@tests/support/browser/speech';
 import { openApp, pressButton, test } from '@tests/support/browser/test';
 import {
   createCardLearner,
@@ -12,17 +13,7 @@ import { createLearner, NOW } from '@tests/support/learner';
 
 test.beforeEach(async ({ page }) => {
   await page.clock.setSystemTime(NOW);
-  // Headless Chromium has no voices, and without a Turkish one the speak buttons are hidden.
-  await page.addInitScript(() => {
-    const voice = {
-      lang: 'tr-TR',
-      name: 'Turkish',
-      voiceURI: 'tr',
-      localService: true,
-      default: true,
-    };
-    speechSynthesis.getVoices = () => [voice];
-  });
+  await stubTurkishVoice(page);
 });
 
 test('Cards tab', async ({ page }) => {

@@ -6,13 +6,14 @@ import { CORRECT_FEEDBACK_MS, COUNTDOWN_MS, ROUND_DURATION_MS } from '@/modules/
 import { incrementCounter, raiseCounter } from '@/modules/motivation/logic/counters';
 import { answerWord, getEnabledOptions, sendReply } from '@tests/support/browser/games';
 import { inspectScreen } from '@tests/support/browser/inspectScreen';
+import { stubTurkishVoice } from '@tests/support/browser/speech';
 import { getButton, getText, openApp, pressButton, test } from '@tests/support/browser/test';
 import { SAMPLE_EXERCISE_IDS } from '@tests/support/exerciseSamples';
 import { createLearner, createLearnerWithMisses, NOW } from '@tests/support/learner';
 
 const ROUNDING_MARGIN_MS = 1;
 
-function createPlayer() {
+function createLearnerWithGameHistory() {
   const data = (['speedRoundsPlayed', 'conversation1', 'conversation2'] as const).reduce(
     (countedData, name) => incrementCounter(countedData, name, NOW),
     createLearnerWithMisses([SAMPLE_EXERCISE_IDS.mc])
@@ -24,42 +25,30 @@ function createPlayer() {
  * Advances `performance.now`, which the round reads, by `skippedMs` and freezes it. Timers keep
  * running, because axe needs them.
  */
-async function holdClock(page: Page, skippedMs = 0): Promise<void> {
+async function freezeClock(page: Page, skippedMs = 0): Promise<void> {
   await page.evaluate((offsetMs) => {
     const time = performance.now() + offsetMs;
     performance.now = () => time;
   }, skippedMs);
 }
 
-async function releaseClock(page: Page): Promise<void> {
+async function restoreClock(page: Page): Promise<void> {
   await page.evaluate(() => Reflect.deleteProperty(performance, 'now'));
 }
 
 async function skipCountdown(page: Page): Promise<void> {
   await getText(page, 'Get ready').waitFor();
-  await holdClock(page, COUNTDOWN_MS + ROUNDING_MARGIN_MS);
+  await freezeClock(page, COUNTDOWN_MS + ROUNDING_MARGIN_MS);
   await getEnabledOptions(page).first().waitFor();
 }
 
-// Headless Chromium has no voices, which would hide every listen button.
-test.beforeEach(({ page }) =>
-  page.addInitScript(() => {
-    const voice = {
-      voiceURI: 'turkish',
-      name: 'Turkish',
-      lang: 'tr-TR',
-      localService: true,
-      default: true,
-    };
-    speechSynthesis.getVoices = () => [voice];
-  })
-);
+test.beforeEach(({ page }) => stubTurkishVoice(page));
 
 test('Games tab and conversation list', async ({ page }) => {
   await openApp(page, createLearner(), '/games');
   await getButton(page, 'Play').waitFor();
   await inspectScreen(page, 'games-first-use');
-  await openApp(page, createPlayer(), '/games');
+  await openApp(page, createLearnerWithGameHistory(), '/games');
   await getButton(page, 'Play').waitFor();
   await inspectScreen(page, 'games-played');
   await pressButton(page, 'Choose a conversation');
@@ -70,18 +59,18 @@ test('speed round', async ({ page }) => {
   await openApp(page, createLearner(), '/speed-round');
   await getButton(page, 'Start').waitFor();
   await inspectScreen(page, 'speed-intro');
-  await holdClock(page);
+  await freezeClock(page);
   await pressButton(page, 'Start');
   await inspectScreen(page, 'speed-countdown');
   await skipCountdown(page);
   await answerWord(page, true);
-  await holdClock(page, CORRECT_FEEDBACK_MS + ROUNDING_MARGIN_MS);
+  await freezeClock(page, CORRECT_FEEDBACK_MS + ROUNDING_MARGIN_MS);
   await getEnabledOptions(page).first().waitFor();
   await inspectScreen(page, 'speed-question');
   await answerWord(page, false);
   await inspectScreen(page, 'speed-miss');
   await pressButton(page, 'Close');
-  await releaseClock(page);
+  await restoreClock(page);
   await inspectScreen(page, 'speed-paused');
   await pressButton(page, 'End round');
   await inspectScreen(page, 'speed-summary-record');
@@ -89,14 +78,14 @@ test('speed round', async ({ page }) => {
   await skipCountdown(page);
   await answerWord(page, false);
   await pressButton(page, 'Close');
-  await releaseClock(page);
+  await restoreClock(page);
   await pressButton(page, 'End round');
   await inspectScreen(page, 'speed-summary-zero');
   // Starts in the past, because the time bar does not animate while the clock is in the future.
-  await holdClock(page, -ROUND_DURATION_MS);
+  await freezeClock(page, -ROUND_DURATION_MS);
   await pressButton(page, 'Play again');
   await skipCountdown(page);
-  await holdClock(page, ROUND_DURATION_MS - 8000);
+  await freezeClock(page, ROUND_DURATION_MS - 8000);
   await inspectScreen(page, 'speed-last-seconds');
   // Drops the one-second timer that replaces the notice with the summary.
   await page.evaluate(() => {
@@ -106,7 +95,7 @@ test('speed round', async ({ page }) => {
         delayMs === 1000 ? 0 : startTimer(callback, delayMs),
     });
   });
-  await holdClock(page, ROUND_DURATION_MS);
+  await freezeClock(page, ROUND_DURATION_MS);
   await inspectScreen(page, 'speed-time-up');
 });
 

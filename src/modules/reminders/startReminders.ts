@@ -19,7 +19,12 @@ function selectInputs(data: AppData): unknown[] {
 
 /** Turns the reminder off if its permission is gone, and clears the notice once it is back. */
 async function checkPermission(notifier: Notifier): Promise<void> {
-  if (!useAppData.getState().device.reminderOn && !useReminderProblem.getState()) return;
+  const { reminderOn } = useAppData.getState().device;
+  if (!reminderOn && useReminderProblem.getState() !== 'permissionDenied') {
+    // The permission is not read here, because a rejected read would block the cancellation.
+    useReminderProblem.setState(null);
+    return;
+  }
   const permission = await notifier.permission();
   useReminderProblem.setState(permission === 'denied' ? 'permissionDenied' : null);
   if (permission !== 'granted') updateAppData((data) => setReminderOn(data, false));

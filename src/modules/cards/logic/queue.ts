@@ -1,4 +1,4 @@
-import { type LocalDate } from '@/lib/dates';
+import type { LocalDate } from '@/lib/dates';
 import { getDayTotals } from '@/modules/motivation/logic/days';
 import { getSettings } from '@/modules/settings/logic/settings';
 import type { AppData } from '@/state/schema';

@@ -16,11 +16,11 @@ export function StudySummary({ run, onUndo }: { run: StudyRun; onUndo: () => voi
   const overview = useCardsOverview();
   const { xp, finishedCount, recallRate } = getRunTotals(run);
   // Above 0 when the run crossed midnight.
-  const waitingCount = overview.dueCount + overview.newCount;
+  const pendingCount = overview.dueCount + overview.newCount;
   const nextStep =
-    waitingCount > 0
+    pendingCount > 0
       ? {
-          title: `${formatCount(waitingCount, 'more card')} today`,
+          title: `${formatCount(pendingCount, 'more card')} today`,
           subtitle: 'Find them on the Cards tab.',
         }
       : { title: 'All done for today', subtitle: describeNextCards(overview, today) };

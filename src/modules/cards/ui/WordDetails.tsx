@@ -90,7 +90,7 @@ export function WordDetails({ word }: { word: Word }) {
   const isCompact = useIsCompactScreen();
   return (
     <View style={[styles.body, !word.forms && styles.centeredBody]}>
-      <View style={!isCompact && styles.roomyTitle}>
+      <View style={!isCompact && styles.paddedTitle}>
         <Headword text={word.tr} language="tr" />
         <Text variant="heading" color="secondary" isCentered style={styles.translation}>
           {word.en}
@@ -113,7 +113,7 @@ const useStyles = createThemedStyles((theme) => ({
   largeHeadword: { fontSize: 44, lineHeight: 56 },
   body: { flexGrow: 1, gap: 8 },
   centeredBody: { justifyContent: 'center' },
-  roomyTitle: { paddingTop: 24, paddingBottom: 24 },
+  paddedTitle: { paddingTop: 24, paddingBottom: 24 },
   translation: { fontFamily: fontFamilies.semiBold, fontSize: 22, lineHeight: 29 },
   example: {
     paddingHorizontal: 14,

@@ -53,11 +53,12 @@ export function matchReply(input: string, replies: Reply[]): ReplyMatch {
   const exactCandidate = candidates.find((candidate) => candidate.isExact);
   if (exactCandidate) return acceptCandidate(input, exactCandidate);
 
-  const [nearest, runnerUp] = candidates
+  const [nearest, secondNearest] = candidates
     .filter((candidate) => candidate.isNear)
     .sort((first, second) => first.editCount - second.editCount);
   if (!nearest) return { isAccepted: false, reason: 'noMatch' };
-  if (runnerUp?.editCount === nearest.editCount) return { isAccepted: false, reason: 'ambiguous' };
+  if (secondNearest?.editCount === nearest.editCount)
+    return { isAccepted: false, reason: 'ambiguous' };
   const conflict = findMeaningConflict(input, nearest.answer);
   if (conflict) return { isAccepted: false, reason: conflict };
   if (hasReplacedWord(input, nearest.answer)) return { isAccepted: false, reason: 'replacedWord' };

@@ -11,7 +11,7 @@ export function countDoneConversations(data: AppData): number {
   return CONVERSATIONS.filter(({ id }) => isConversationDone(data, id)).length;
 }
 
-/** Returns the first unfinished conversation after `previousId`, wrapping round to the start. */
+/** Returns the first unfinished conversation after `previousId`, wrapping around to the start. */
 export function findNextConversation(
   data: AppData,
   previousId: number

@@ -1,6 +1,6 @@
 import { expandAlternatives } from '@/modules/grading/logic/alternatives';
 import { stripDiacritics } from '@/modules/grading/logic/normalize';
-import { listRecordData } from '@/state/records';
+import { getTotalXp } from '@/modules/motivation/logic/days';
 import { createLearner, NOW } from '@tests/support/learner';
 
 import { getConversation, listFirstReplies } from './fixtures';
@@ -29,10 +29,6 @@ function* walkPaths(step: DialogueStep): Generator<DialogueStep> {
   for (const reply of node.replies) yield* walkPaths(takeTurn(step, { node, reply }, NOW));
 }
 
-function getTotalXp({ data }: DialogueStep): number {
-  return listRecordData(data.dayLogs).reduce((total, log) => total + log.xp, 0);
-}
-
 test('there are 12 conversations', () => {
   expect(CONVERSATIONS).toHaveLength(12);
 });
@@ -55,7 +51,7 @@ describe.each(CONVERSATIONS)('conversation $id', ({ id }) => {
       const { turns, currentNode } = step.dialogue;
       for (const { node } of turns) visitedNodes.add(node);
       visitedNodes.add(currentNode);
-      xpTotals.add(getTotalXp(step));
+      xpTotals.add(getTotalXp(step.data));
       minTurnCount = Math.min(minTurnCount, turns.length);
     }
     expect(minTurnCount).toBeGreaterThanOrEqual(MIN_TURN_COUNT);
@@ -89,10 +85,10 @@ test('repeating the last turn grants no more XP', () => {
 
 test('a second run earns XP again and leaves one conversation done', () => {
   const step = playFirstPath(1, playFirstPath(1).data);
-  expect([getTotalXp(step), countDoneConversations(step.data)]).toEqual([30, 1]);
+  expect([getTotalXp(step.data), countDoneConversations(step.data)]).toEqual([30, 1]);
 });
 
-test('the next conversation skips done ones and wraps round', () => {
+test('the next conversation skips done ones and wraps around', () => {
   const { data } = playFirstPath(1);
   expect(findNextConversation(data, 2)?.id).toBe(3);
   expect(findNextConversation(data, CONVERSATIONS.length)?.id).toBe(2);

@@ -121,12 +121,15 @@ test('an exact reply wins over one that differs only in diacritics', () => {
   expect(getOutcome('çok şık', 'Çok sık.', 'Çok şık.')).toBe('Çok şık.');
 });
 
-test.each(['', '?!', '🙂', 'I want tea', 'çay '.repeat(100)])(
-  '"%.20s" matches nothing',
-  (input) => {
-    expect(getOutcome(input, 'Çay.', 'Su.')).toBe('noMatch');
-  }
-);
+test.each([
+  ['empty input', ''],
+  ['punctuation', '?!'],
+  ['an emoji', '🙂'],
+  ['English', 'I want tea'],
+  ['a word repeated 100 times', 'çay '.repeat(100)],
+])('%s matches nothing', (_, input) => {
+  expect(getOutcome(input, 'Çay.', 'Su.')).toBe('noMatch');
+});
 
 test('a near reply carries the marked correction and its cause', () => {
   const reply = { text: 'Bahçede.', translation: '', accept: ['{Ben |}evdeyim'], next: '' };

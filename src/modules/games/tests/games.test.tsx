@@ -4,16 +4,12 @@ import { AppState, type AppStateStatus } from 'react-native';
 
 import { loadWords } from '@/modules/cards/data/words';
 import { getConversation, listFirstReplies } from '@/modules/conversation/tests/fixtures';
-import { listRecordData } from '@/state/records';
+import { getTotalXp } from '@/modules/motivation/logic/days';
 import { useAppData } from '@/state/store';
 import { createLearner } from '@tests/support/learner';
 import { advanceTime, pressButton, renderApp } from '@tests/support/renderApp';
 
 import { CORRECT_FEEDBACK_MS, COUNTDOWN_MS, ROUND_DURATION_MS } from '../logic/round';
-
-function getTotalXp(): number {
-  return listRecordData(useAppData.getState().dayLogs).reduce((total, log) => total + log.xp, 0);
-}
 
 describe('speed round', () => {
   async function startRound() {
@@ -42,7 +38,7 @@ describe('speed round', () => {
     await advanceTime(ROUND_DURATION_MS);
     await advanceTime(1000);
     expect(screen.getByText('A new record. 1 word right.')).toBeOnTheScreen();
-    expect(getTotalXp()).toBe(1);
+    expect(getTotalXp(useAppData.getState())).toBe(1);
     expect(haptics.playFeedback).toHaveBeenCalledTimes(1);
   });
 
@@ -120,7 +116,7 @@ describe('conversation', () => {
     await pressButton('Finish');
     await pressButton('Try another path');
     expect(screen.queryByRole('button', { name: /^You: / })).toBeNull();
-    expect(getTotalXp()).toBe(15);
+    expect(getTotalXp(useAppData.getState())).toBe(15);
   });
 
   test('leaving midway asks first and earns nothing', async () => {
@@ -130,7 +126,7 @@ describe('conversation', () => {
     await pressButton('Close');
     await pressButton('Leave');
     expect(screen.getByRole('heading', { name: 'Conversations' })).toBeOnTheScreen();
-    expect(getTotalXp()).toBe(0);
+    expect(getTotalXp(useAppData.getState())).toBe(0);
   });
 
   test('an unknown id shows the not-found screen', async () => {

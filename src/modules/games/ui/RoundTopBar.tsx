@@ -6,6 +6,7 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
 import { TopBar } from '@/components/TopBar';
 import { useAnnouncement } from '@/components/useAnnouncement';
+import { formatCount } from '@/lib/format';
 import { useTheme } from '@/lib/theme';
 
 import type { RoundController } from './useRound';
@@ -27,7 +28,7 @@ export function RoundTopBar({ roundStore, updateRound }: RoundController) {
         <View
           accessible
           role="timer"
-          accessibilityLabel={`${seconds} seconds left`}
+          accessibilityLabel={`${formatCount(seconds, 'second')} left`}
           style={styles.timer}
         >
           <Icon name="timer" color={tone} />

@@ -34,11 +34,3 @@ export function raiseCounter(data: AppData, name: CounterName, value: number, no
   if (value <= (data.counters[recordId]?.data.value ?? 0)) return data;
   return putRecords(data, 'counters', { [recordId]: { name, value } }, now);
 }
-
-/** Counts the different conversations that have been finished on any device. */
-export function countFinishedConversations(data: AppData): number {
-  const counters = listRecordData(data.counters).filter(
-    ({ name, value }) => value > 0 && /^conversation\d+$/.test(name)
-  );
-  return new Set(counters.map(({ name }) => name)).size;
-}

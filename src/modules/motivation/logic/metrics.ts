@@ -1,26 +1,34 @@
 import type { LocalDate } from '@/lib/dates';
 import { getMetWordIds } from '@/modules/cards/logic/metWords';
+import { countDoneConversations } from '@/modules/conversation/logic/progress';
+import { findLesson, findUnit } from '@/modules/course/data/outline';
 import type { AchievementMetric } from '@/modules/course/data/schema';
 import { getCourseProgress } from '@/modules/course/logic/progress';
 import { listRecordData } from '@/state/records';
 import type { AppData } from '@/state/schema';
 
-import { countFinishedConversations, getCounterBest, getCounterTotal } from './counters';
+import { getCounterBest, getCounterTotal } from './counters';
 import { getLifetimeTotals, getTotalXp } from './days';
 import { getBestStreak } from './streak';
 
 /** Returns the best accuracy of each played lesson. A tested-out lesson has none. */
 function listLessonAccuracies(data: AppData): number[] {
   return [...getCourseProgress(data).values()]
+    .filter((result) => findLesson(result.lessonId))
     .map((result) => result.bestAccuracy)
     .filter((accuracy) => accuracy !== null);
 }
 
+function countPassedReviews(data: AppData): number {
+  const unitIds = listRecordData(data.reviewResults).map((result) => result.unitId);
+  return new Set(unitIds.filter(findUnit)).size;
+}
+
+/** Imported or synced records whose ids the content lacks count towards no metric. */
 const METRIC_READERS: Record<AchievementMetric, (data: AppData, today: LocalDate) => number> = {
   lessonsPlayed: (data) => listLessonAccuracies(data).length,
   perfectLessons: (data) => listLessonAccuracies(data).filter((accuracy) => accuracy === 1).length,
-  reviewsPassed: (data) =>
-    new Set(listRecordData(data.reviewResults).map((result) => result.unitId)).size,
+  reviewsPassed: countPassedReviews,
   bestStreak: getBestStreak,
   totalXp: getTotalXp,
   bestDayXp: (data) => getLifetimeTotals(data).bestDayXp,
@@ -29,7 +37,7 @@ const METRIC_READERS: Record<AchievementMetric, (data: AppData, today: LocalDate
   missedItemsFixed: (data) => getCounterTotal(data, 'missedItemsFixed'),
   speedRoundsPlayed: (data) => getCounterTotal(data, 'speedRoundsPlayed'),
   speedRoundBest: (data) => getCounterBest(data, 'speedRoundBest'),
-  conversationsFinished: countFinishedConversations,
+  conversationsFinished: countDoneConversations,
 };
 
 /** Returns a function that computes each metric on first use, over the records of all devices. */

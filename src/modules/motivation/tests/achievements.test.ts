@@ -2,13 +2,15 @@ import { addDays } from 'date-fns/addDays';
 
 import { toLocalDate } from '@/lib/dates';
 import { getWord } from '@/modules/cards/data/words';
-import { createNewCard } from '@/modules/cards/logic/cards';
+import { createNewCard, putCard } from '@/modules/cards/logic/cards';
 import { gradeCard } from '@/modules/cards/logic/studyRun';
 import { LESSONS } from '@/modules/course/data/outline';
 import type { AchievementMetric } from '@/modules/course/data/schema';
 import { recordRound } from '@/modules/games/logic/results';
 import { addMissedItem } from '@/modules/lesson/logic/missedItems';
+import { putRecords } from '@/state/records';
 import type { AppData } from '@/state/schema';
+import { createReviewCard } from '@tests/support/cardLearner';
 import { createLearner, NOW, playLesson, playRun, takeSkipTest } from '@tests/support/learner';
 
 import { GOAL, switchDevice, TODAY } from './fixtures';
@@ -23,7 +25,7 @@ function studyWord(data: AppData, wordId: number): AppData {
 }
 
 function playRound(data: AppData, score: number): AppData {
-  const answer = { word: getWord(1), selectedWord: getWord(1), isCorrect: true, penaltyMs: 0 };
+  const answer = { word: getWord(1), selectedWord: getWord(1), isCorrect: true };
   return recordRound(
     data,
     Array.from({ length: score }, () => answer),
@@ -68,6 +70,29 @@ test('tested-out lessons add progress to no achievement', () => {
   const data = applyXpEvent(takeSkipTest(createLearner(), 'C2', 20), { xp: 0 }, NOW);
   expect(Object.keys(data.lessonResults)).toHaveLength(LESSONS.length);
   expect(listAchievementStatuses(data, TODAY).filter(({ value }) => value > 0)).toEqual([]);
+});
+
+describe('an id that the content lacks', () => {
+  const unknownId = 5000;
+  const result = { bestAccuracy: 1, completedAt: NOW.getTime() };
+  const recordId = `${unknownId}:device2`;
+  const data = createLearner();
+
+  test.each([
+    [
+      'lesson',
+      putRecords(data, 'lessonResults', { [recordId]: { ...result, lessonId: unknownId } }, NOW),
+    ],
+    [
+      'review',
+      putRecords(data, 'reviewResults', { [recordId]: { ...result, unitId: unknownId } }, NOW),
+    ],
+    ['card', putCard(data, createReviewCard(unknownId), NOW)],
+    ['conversation', incrementCounter(data, `conversation${unknownId}`, NOW)],
+  ])('in a %s record adds progress to no achievement', (_, importedData) => {
+    const statuses = listAchievementStatuses(importedData, TODAY);
+    expect(statuses.filter(({ value }) => value > 0)).toEqual([]);
+  });
 });
 
 test('a tested-out lesson counts once it is played', () => {

@@ -23,6 +23,8 @@ export function ReminderNotice({ problem }: { problem: ReminderProblem }) {
   const { notifier } = useAdapters();
   const { title, advice } = MESSAGES[problem];
   useAnnouncement(title);
+  // If the link fails, `advice` already describes the manual route.
+  const openSystemSettings = () => void notifier.openSystemSettings().catch(() => undefined);
   return (
     <Card role="alert" tone="amber" style={styles.card}>
       <Text variant="strong" color="amber">
@@ -34,7 +36,7 @@ export function ReminderNotice({ problem }: { problem: ReminderProblem }) {
           label="Open phone settings"
           variant="outline"
           tone="amber"
-          onPress={() => void notifier.openSystemSettings()}
+          onPress={openSystemSettings}
           style={styles.button}
         />
       )}

@@ -87,6 +87,14 @@ describe('reminders', () => {
     expect(notifier.scheduled).toEqual([]);
   });
 
+  test('switching off cancels them all when the permission cannot be read', async () => {
+    const { notifier } = await renderSettings(remindedLearner);
+    jest.spyOn(notifier, 'permission').mockRejectedValue(new Error('Channel unavailable'));
+    await enterForeground();
+    await pressControl('switch', 'Daily reminder');
+    expect(notifier.scheduled).toEqual([]);
+  });
+
   test('a denied permission leaves the switch off and links to system settings', async () => {
     const { notifier } = await renderSettings(createLearner());
     notifier.permissionStatus = 'denied';

@@ -8,6 +8,7 @@ export function useHapticFeedback(): (isCorrect: boolean) => void {
   const { haptics } = useAdapters();
   const isEnabled = useAppData((data) => getSettings(data).haptics);
   return (isCorrect) => {
-    if (isEnabled) void haptics.playFeedback(isCorrect ? 'success' : 'error');
+    // `playFeedback` rejects where haptics are unavailable, which needs no message.
+    if (isEnabled) haptics.playFeedback(isCorrect ? 'success' : 'error').catch(() => undefined);
   };
 }
