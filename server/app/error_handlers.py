@@ -1,4 +1,4 @@
-"""Maps exceptions to `{detail}` bodies, or to an error page for browser navigations."""
+"""Maps exceptions to `ErrorResponse` bodies, or to an error page for browser navigations."""
 
 import logging
 
@@ -8,6 +8,8 @@ from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
 
 from app.core.database import UNAVAILABLE_ERRORS
+from app.core.errors import FieldError
+from app.schemas import ErrorResponse
 from app.web.rendering import render_page
 
 UNREADABLE_REQUEST = "The server couldn’t read that request. Check that Adım is up to date."
@@ -38,7 +40,9 @@ async def handle_exception(request: Request, exception: Exception) -> Response:
     error = convert_exception(exception)
     if "text/html" in request.headers.get("accept", ""):
         return render_page(request, "error.html", error=error)
-    return JSONResponse({"detail": error.detail}, error.status_code, error.headers)
+    field = exception.field if isinstance(exception, FieldError) else None
+    body = ErrorResponse(detail=error.detail, field=field)
+    return JSONResponse(body.model_dump(exclude_none=True), error.status_code, error.headers)
 
 
 HANDLED_EXCEPTIONS = (HTTPException, RequestValidationError, *UNAVAILABLE_ERRORS, Exception)

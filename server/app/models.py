@@ -47,6 +47,13 @@ class Record(Base):
     data: Mapped[dict[str, Any]] = mapped_column(JSONB)
 
 
+class RevokedSession(Base):
+    __tablename__ = "revoked_sessions"
+
+    token_id: Mapped[str] = mapped_column(primary_key=True)
+    expires_at: Mapped[datetime] = mapped_column(index=True)
+
+
 class AttemptCounter(Base):
     __tablename__ = "attempt_counters"
 

@@ -20,7 +20,7 @@ from pydantic.alias_generators import to_camel
 from pydantic_core import to_json
 
 from app.core import limits
-from app.core.errors import PayloadTooLargeError
+from app.core.errors import FieldName, PayloadTooLargeError
 
 RecordKey = tuple[str, str]
 
@@ -50,6 +50,7 @@ class Schema(BaseModel):
 
 class ErrorResponse(Schema):
     detail: str
+    field: FieldName | None = None
 
 
 class HealthResponse(Schema):

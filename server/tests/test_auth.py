@@ -37,22 +37,35 @@ def test_concurrent_signups_create_one_user(client):
 
 
 @pytest.mark.parametrize(
-    ("email", "password", "expected_text"),
+    ("email", "password", "expected_field", "expected_text"),
     [
-        ("no-at-sign", PASSWORD, "e-mail address"),
-        ("a\x00@example.com", PASSWORD, "e-mail address"),
-        ("a@\ud800.com", PASSWORD, "e-mail address"),
-        ("a@example.com\r\nBcc: b@example.com", PASSWORD, "e-mail address"),
-        ("a" * 300 + "@example.com", PASSWORD, "e-mail address"),
-        ("a@example.com", "short", "at least 8"),
-        ("a@example.com", "x" * 257, "up to 256"),
-        ("a@example.com", "password\ud800", "letters, digits and symbols"),
+        ("no-at-sign", PASSWORD, "email", "e-mail address"),
+        ("ayşe@example.com", PASSWORD, "email", "e-mail address"),
+        ("a\x00@example.com", PASSWORD, "email", "e-mail address"),
+        ("a@\ud800.com", PASSWORD, "email", "e-mail address"),
+        ("a@example.com\r\nBcc: b@example.com", PASSWORD, "email", "e-mail address"),
+        ("a" * 300 + "@example.com", PASSWORD, "email", "e-mail address"),
+        ("a@example.com", "short", "password", "at least 8"),
+        ("a@example.com", "x" * 257, "password", "up to 256"),
+        ("a@example.com", "password\ud800", "password", "letters, digits and symbols"),
     ],
 )
-def test_signup_explains_invalid_input(client, email, password, expected_text):
+def test_signup_explains_invalid_input(client, email, password, expected_field, expected_text):
     response = post_json(client, "/auth/signup", {"email": email, "password": password})
     assert response.status_code == 422
+    assert response.json()["field"] == expected_field
     assert expected_text in response.json()["detail"]
+
+
+def test_signup_with_registered_email_names_email_field(client, device):
+    response = client.post("/auth/signup", json={"email": device.email, "password": PASSWORD})
+    assert (response.status_code, response.json()["field"]) == (409, "email")
+
+
+@pytest.mark.parametrize("email", ["o'neil+tr@mail.example.co.uk", "ayse@örnek.com.tr"])
+def test_signup_accepts_symbols_and_international_domain(client, email):
+    response = client.post("/auth/signup", json={"email": email, "password": PASSWORD})
+    assert response.status_code == 200
 
 
 @pytest.mark.parametrize("password", ["wrong password", "", "a\x00b", "\ud800", "x" * 5000])

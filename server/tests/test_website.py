@@ -41,6 +41,14 @@ def test_calendar_covers_17_weeks_up_to_summary_date(browser, device):
     assert "14 March 2026" not in page
 
 
+def test_calendar_uses_goal_in_force_on_each_day(browser, device):
+    data = SUMMARY | {"goalByDate": {"2026-03-10": 20, "2026-03-12": 50}}
+    device.sync(build_record("summary", type="summary", data=data))
+    page = browser.get("/").text
+    assert 'day met" title="10 March 2026: 29 XP' in page
+    assert 'day partial" title="12 March 2026: 30 XP' in page
+
+
 @pytest.mark.parametrize(
     "fields",
     [
@@ -79,6 +87,30 @@ def test_form_requires_csrf_token_and_same_origin(browser, path):
 
 def test_session_cookie_does_not_authorize_api(browser):
     assert browser.delete("/profile").status_code == 401
+
+
+def test_sign_out_deletes_all_cookies(browser):
+    submit_form(browser, "/sign-out")
+    assert dict(browser.cookies) == {}
+
+
+def test_sign_out_revokes_session_cookie(browser):
+    headers = {"Cookie": f"adim_session={browser.cookies['adim_session']}"}
+    assert browser.get("/", headers=headers).status_code == 200
+    submit_form(browser, "/sign-out")
+    assert browser.get("/", headers=headers).status_code == 303
+
+
+def test_sign_out_keeps_other_sessions_and_devices(browser, device):
+    headers = {"Cookie": f"adim_session={browser.cookies['adim_session']}"}
+    submit_form(browser, "/sign-in", email=device.email, password=PASSWORD)
+    submit_form(browser, "/sign-out")
+    assert browser.get("/", headers=headers).status_code == 200
+    assert device.post_sync().status_code == 200
+
+
+def test_sign_out_without_session_redirects_to_sign_in(client):
+    assert submit_form(client, "/sign-out").headers["Location"] == "/sign-in?notice=signed-out"
 
 
 def test_deletion_requires_password(browser, device, smtp):

@@ -88,6 +88,19 @@ test('shows the synced progress until the learner signs out', async ({ page, req
   await inspectPage(page, 'Sign in', 'sign-in');
 });
 
+test('signing out leaves no progress in the history and no session cookie', async ({
+  page,
+  context,
+  request,
+}) => {
+  await signIn(page, await createProfile(request, SUMMARY));
+  await pressButton(page, 'Sign out');
+  await page.getByRole('status').waitFor();
+  await page.goBack();
+  await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
+  expect((await context.cookies()).map(({ name }) => name)).toEqual(['adim_csrf']);
+});
+
 test('shows a completed course', async ({ page, request }) => {
   const summary = { ...SUMMARY, level: null, lessonCount: 226, streak: 1204, totalXp: 128_450 };
   await signIn(page, await createProfile(request, summary));

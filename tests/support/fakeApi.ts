@@ -9,8 +9,8 @@ import { FakeRecordStore } from './fakeRecordStore';
 export const API_URL = 'http://127.0.0.1:8091';
 export const TEST_LOGIN = { email: 'ayse@example.com', password: 'correct horse' };
 
-export function createErrorResponse(status: number) {
-  return HttpResponse.json({ detail: `Status ${status} from the fake API.` }, { status });
+export function createErrorResponse(status: number, field?: keyof AuthFormValues) {
+  return HttpResponse.json({ detail: `Status ${status} from the fake API.`, field }, { status });
 }
 
 /** An in-memory fake of the server's HTTP routes, as msw handlers. */
@@ -39,8 +39,8 @@ export function createFakeApi() {
   const handlers = [
     http.post<PathParams, AuthFormValues>(`${API_URL}/auth/signup`, async ({ request }) => {
       const login = await request.json();
-      if (usersByEmail.has(login.email)) return createErrorResponse(409);
-      return HttpResponse.json(addUser(login).credentials, { status: 201 });
+      if (usersByEmail.has(login.email)) return createErrorResponse(409, 'email');
+      return HttpResponse.json(addUser(login).credentials);
     }),
     http.post<PathParams, AuthFormValues>(`${API_URL}/auth/login`, async ({ request }) => {
       const { email, password } = await request.json();

@@ -1,13 +1,24 @@
 """Expected failures. Each `detail` is shown to the learner."""
 
 import math
+from typing import Literal
 
 from starlette.exceptions import HTTPException
 
+FieldName = Literal["email", "password"]
 
-class InvalidInputError(HTTPException):
-    def __init__(self, detail: str) -> None:
-        super().__init__(422, detail)
+
+class FieldError(HTTPException):
+    """The refusal of one input. The app shows `detail` beside `field`."""
+
+    def __init__(self, status_code: int, field: FieldName, detail: str) -> None:
+        super().__init__(status_code, detail)
+        self.field = field
+
+
+class InvalidInputError(FieldError):
+    def __init__(self, field: FieldName, detail: str) -> None:
+        super().__init__(422, field, detail)
 
 
 class InvalidCredentialsError(HTTPException):
@@ -20,9 +31,11 @@ class InvalidTokenError(HTTPException):
         super().__init__(401, "Please sign in again.", {"WWW-Authenticate": "Bearer"})
 
 
-class EmailInUseError(HTTPException):
+class EmailInUseError(FieldError):
     def __init__(self) -> None:
-        super().__init__(409, "That e-mail address already has a profile. Sign in instead.")
+        super().__init__(
+            409, "email", "That e-mail address already has a profile. Sign in instead."
+        )
 
 
 class PayloadTooLargeError(HTTPException):

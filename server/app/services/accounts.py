@@ -22,7 +22,7 @@ from app.services.live import publish_change
 
 def normalize_email(email: str) -> str:
     """Return the lower-case ASCII form of `email`, or raise InvalidInputError."""
-    input_error = InvalidInputError("Enter an e-mail address such as name@example.com.")
+    input_error = InvalidInputError("email", "Enter an e-mail address such as name@example.com.")
     email = email.strip()
     if len(email) > limits.MAX_EMAIL_LENGTH:
         raise input_error
@@ -40,11 +40,12 @@ def is_hashable_password(password: str) -> bool:
 def check_new_password(password: str) -> None:
     if len(password) < limits.MIN_PASSWORD_LENGTH:
         raise InvalidInputError(
-            f"Choose a password of at least {limits.MIN_PASSWORD_LENGTH} characters."
+            "password", f"Choose a password of at least {limits.MIN_PASSWORD_LENGTH} characters."
         )
     if not is_hashable_password(password):
         raise InvalidInputError(
-            f"Choose a password of up to {limits.MAX_PASSWORD_LENGTH} letters, digits and symbols."
+            "password",
+            f"Choose a password of up to {limits.MAX_PASSWORD_LENGTH} letters, digits and symbols.",
         )
 
 

@@ -16,6 +16,7 @@ CALENDAR_WEEKS = 17
 
 HeatLevel = Literal["none", "partial", "met", "doubled"]
 Count = Annotated[int, Field(ge=0, le=1_000_000_000)]
+PositiveCount = Annotated[Count, Field(ge=1)]
 
 
 class Summary(Schema):
@@ -23,11 +24,13 @@ class Summary(Schema):
     streak: Count
     level: Literal["A1", "A2", "B1", "B2", "C1", "C2"] | None
     lesson_count: Count
-    total_lesson_count: Annotated[Count, Field(ge=1)]
+    total_lesson_count: PositiveCount
     word_count: Count
     total_xp: Count
-    xp_goal: Annotated[Count, Field(ge=1)]
+    xp_goal: PositiveCount
     xp_by_date: dict[dt.date, Count]
+    # Only the days whose goal was not `xp_goal`.
+    goal_by_date: dict[dt.date, PositiveCount] = Field(default_factory=dict)
 
 
 @dataclass(frozen=True)
@@ -62,5 +65,6 @@ def build_calendar(summary: Summary) -> list[CalendarDay]:
     for offset in reversed(range(day_count)):
         date = summary.date - dt.timedelta(days=offset)
         xp = summary.xp_by_date.get(date, 0)
-        days.append(CalendarDay(date, xp, get_heat_level(xp, summary.xp_goal)))
+        xp_goal = summary.goal_by_date.get(date, summary.xp_goal)
+        days.append(CalendarDay(date, xp, get_heat_level(xp, xp_goal)))
     return days

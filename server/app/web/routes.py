@@ -1,11 +1,13 @@
 """The website's pages and form handlers."""
 
+from contextlib import suppress
 from dataclasses import dataclass
 from typing import Annotated
 
 from fastapi import APIRouter, BackgroundTasks, Depends, Form, HTTPException, Request, Response
 from fastapi.responses import RedirectResponse
 
+from app.core.database import UNAVAILABLE_ERRORS
 from app.core.errors import (
     InvalidCredentialsError,
     InvalidInputError,
@@ -15,7 +17,7 @@ from app.core.errors import (
 from app.core.tokens import Audience, TokenClaims, create_token, decode_token
 from app.dependencies import AppContext, ClientHost, Context
 from app.models import User
-from app.services import accounts
+from app.services import accounts, revocation
 from app.services.mail import build_deletion_mail, build_reset_mail
 from app.web.cookies import get_cookie, set_cookie, verify_csrf_token
 from app.web.progress import build_calendar, load_summary
@@ -40,9 +42,16 @@ def get_identity(context: AppContext, token: str, audience: Audience) -> Identit
     return Identity(accounts.get_token_user(sessions=context.sessions, claims=claims), claims)
 
 
+def get_session_identity(request: Request, context: AppContext) -> Identity:
+    identity = get_identity(context, get_cookie(request, "session"), "website")
+    if revocation.is_session_revoked(sessions=context.sessions, claims=identity.claims):
+        raise InvalidTokenError
+    return identity
+
+
 def require_session(request: Request, context: Context) -> Identity:
     try:
-        return get_identity(context, get_cookie(request, "session"), "website")
+        return get_session_identity(request, context)
     except InvalidTokenError as error:
         raise HTTPException(303, error.detail, {"Location": "/sign-in"}) from error
 
@@ -50,9 +59,11 @@ def require_session(request: Request, context: Context) -> Identity:
 SessionIdentity = Annotated[Identity, Depends(require_session)]
 
 
-def redirect_with_session(request: Request, path: str, token: str | None) -> Response:
-    response = RedirectResponse(path, 303)
-    set_cookie(request, response, "session", token)
+def redirect_without_cookies(request: Request, notice: str) -> Response:
+    """Deleting the `csrf` cookie also invalidates the forms in the browser's history."""
+    response = RedirectResponse(f"/sign-in?notice={notice}", 303)
+    set_cookie(request, response, "session", None)
+    set_cookie(request, response, "csrf", None)
     return response
 
 
@@ -85,12 +96,18 @@ def sign_in(
     except FORM_ERRORS as error:
         return render_page(request, "sign_in.html", error=error, email=email)
     token = create_token(user=user, audience="website", secret=context.settings.jwt_secret)
-    return redirect_with_session(request, "/", token)
+    response = RedirectResponse("/", 303)
+    set_cookie(request, response, "session", token)
+    return response
 
 
 @form_router.post("/sign-out")
-def sign_out(request: Request) -> Response:
-    return redirect_with_session(request, "/sign-in?notice=signed-out", None)
+def sign_out(request: Request, context: Context) -> Response:
+    """The cookies are deleted even if the database is unreachable."""
+    with suppress(InvalidTokenError, *UNAVAILABLE_ERRORS):
+        claims = get_session_identity(request, context).claims
+        revocation.revoke_session(sessions=context.sessions, claims=claims)
+    return redirect_without_cookies(request, "signed-out")
 
 
 @page_router.get("/forgot-password")
@@ -147,7 +164,7 @@ def reset_password(
         return render_page(
             request, "reset_password.html", error=error, token=token, user=identity.user
         )
-    return redirect_with_session(request, "/sign-in?notice=password-changed", None)
+    return redirect_without_cookies(request, "password-changed")
 
 
 @page_router.get("/delete-profile")
@@ -170,13 +187,13 @@ def delete_profile(
             sessions=context.sessions, email=user.email, password=password, client_host=client_host
         )
     except InvalidCredentialsError:
-        password_error = InvalidInputError("That password is not right.")
+        password_error = InvalidInputError("password", "That password is not right.")
         return render_page(request, "delete_profile.html", error=password_error, user=user)
     except ThrottledError as error:
         return render_page(request, "delete_profile.html", error=error, user=user)
     email = accounts.delete_user(sessions=context.sessions, claims=identity.claims)
     tasks.add_task(context.mailer.send, build_deletion_mail(email=email))
-    return redirect_with_session(request, "/sign-in?notice=deleted", None)
+    return redirect_without_cookies(request, "deleted")
 
 
 web_router = APIRouter(include_in_schema=False)

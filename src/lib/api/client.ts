@@ -1,16 +1,25 @@
 import createClient, { type Client } from 'openapi-fetch';
+import * as z from 'zod';
 
 import type { paths } from './generated/schema';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
+const errorBodySchema = z.object({
+  detail: z.string(),
+  field: z.enum(['email', 'password']).optional().catch(undefined),
+});
+
 /** The server answered with a status outside 2xx. */
 export class ApiError extends Error {
   readonly status: number;
+  /** Undefined if the body is not the server's own, such as a proxy's error page. */
+  readonly body: z.infer<typeof errorBodySchema> | undefined;
 
-  constructor(status: number) {
+  constructor(status: number, body?: unknown) {
     super(`The server answered with status ${status}`);
     this.status = status;
+    this.body = errorBodySchema.safeParse(body).data;
   }
 }
 
@@ -28,7 +37,9 @@ export function getApiUrl(): string | undefined {
 
 /** Sends one request and returns its body. Throws `ApiError` or `NetworkError`. */
 export async function callApi<Body>(
-  sendRequest: (client: Client<paths>) => Promise<{ data?: Body; response: Response }>,
+  sendRequest: (
+    client: Client<paths>
+  ) => Promise<{ data?: Body; error?: unknown; response: Response }>,
   token?: string
 ): Promise<Body | undefined> {
   const controller = new AbortController();
@@ -44,11 +55,11 @@ export async function callApi<Body>(
     headers: token ? { Authorization: `Bearer ${token}` } : {},
     signal: controller.signal,
   });
-  const { data, response } = await Promise.race([sendRequest(client), timeout])
+  const { data, error, response } = await Promise.race([sendRequest(client), timeout])
     .catch((cause: unknown) => {
       throw new NetworkError('The request failed or timed out', { cause });
     })
     .finally(() => clearTimeout(timer));
-  if (!response.ok) throw new ApiError(response.status);
+  if (!response.ok) throw new ApiError(response.status, error);
   return data;
 }

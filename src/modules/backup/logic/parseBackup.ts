@@ -36,7 +36,8 @@ function collectRecords<Type extends RecordType>(
   for (const { id: entryId, updatedAt = 0, ...fields } of entries) {
     const data = fields as unknown as RecordData<Type>;
     const id = entryId ?? createRecordId(type, data, IMPORT_DEVICE_ID);
-    if (!isValidRecordId(type, id, data)) throw new Error(`${type} id "${id}" is not its data's`);
+    if (!isValidRecordId(type, id, data))
+      throw new Error(`${type} id "${id}" does not match its data`);
     if (records.has(id)) throw new Error(`${type} id "${id}" occurs twice`);
     records.set(id, { updatedAt, isQueued: true, data });
   }
@@ -92,7 +93,7 @@ function convertToRecords(file: ParsedBackupFile): Collections {
   };
 }
 
-/** Returns the whole backup. Throws `NewerBackupError` for a later schema, and an error for any other fault. */
+/** Returns the whole backup. Throws `NewerBackupError` for a later schema, and an error for any other invalid `text`. */
 export function parseBackup(text: string): Backup {
   const json: unknown = JSON.parse(text.replace(BYTE_ORDER_MARK, ''));
   const newerFile = newerFileSchema.safeParse(json).data;

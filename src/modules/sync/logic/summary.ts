@@ -2,7 +2,7 @@ import { addLocalDays, listWeekDates, toLocalDate, type LocalDate } from '@/lib/
 import { getMetWordIds } from '@/modules/cards/logic/metWords';
 import { LESSONS } from '@/modules/course/data/outline';
 import { findCurrentLevel, getCourseProgress } from '@/modules/course/logic/progress';
-import { getTotalXp, sumDayLogs } from '@/modules/motivation/logic/days';
+import { getDayTotals, getTotalXp, sumDayLogs, type DayLog } from '@/modules/motivation/logic/days';
 import { getStreak } from '@/modules/motivation/logic/streak';
 import { getSettings } from '@/modules/settings/logic/settings';
 import type { AppData } from '@/state/schema';
@@ -14,21 +14,22 @@ const CALENDAR_WEEK_COUNT = 17;
 
 export type ProgressSummary = ReturnType<typeof summarizeProgress>;
 
-/** Returns the XP of each study day in the calendar's weeks, in date order. */
-function getXpByDate(data: AppData, today: LocalDate): Record<LocalDate, number> {
+/** Returns the totals of each study day in the calendar's weeks, in date order. */
+function listStudyDays(data: AppData, today: LocalDate): DayLog[] {
   const [monday = today] = listWeekDates(today);
   const firstDate = addLocalDays(monday, -7 * (CALENDAR_WEEK_COUNT - 1));
-  return Object.fromEntries(
-    [...sumDayLogs(data.dayLogs).values()]
-      .filter(({ date, xp }) => date >= firstDate && date <= today && xp > 0)
-      .sort((first, second) => (first.date < second.date ? -1 : 1))
-      .map(({ date, xp }) => [date, xp])
-  );
+  return [...sumDayLogs(data.dayLogs).keys()]
+    .filter((date) => date >= firstDate)
+    .sort()
+    .map((date) => getDayTotals(data, date, today))
+    .filter(({ xp }) => xp > 0);
 }
 
 /** Returns the figures that the website shows, so that the server needs none of the app's rules. */
 export function summarizeProgress(data: AppData, today: LocalDate) {
   const progress = getCourseProgress(data);
+  const { xpGoal } = getSettings(data);
+  const studyDays = listStudyDays(data, today);
   return {
     date: today,
     streak: getStreak(data, today),
@@ -37,8 +38,11 @@ export function summarizeProgress(data: AppData, today: LocalDate) {
     totalLessonCount: LESSONS.length,
     wordCount: getMetWordIds(data).size,
     totalXp: getTotalXp(data),
-    xpGoal: getSettings(data).xpGoal,
-    xpByDate: getXpByDate(data, today),
+    xpGoal,
+    xpByDate: Object.fromEntries(studyDays.map(({ date, xp }) => [date, xp])),
+    goalByDate: Object.fromEntries(
+      studyDays.filter(({ goal }) => goal !== xpGoal).map(({ date, goal }) => [date, goal])
+    ),
   };
 }
 

@@ -3,7 +3,7 @@ import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { delay, http, HttpResponse } from 'msw';
 import { setupServer } from 'msw/native';
-import { AppState, type AppStateStatus } from 'react-native';
+import { AppState, Linking, type AppStateStatus } from 'react-native';
 
 import { REQUEST_TIMEOUT_MS } from '@/lib/api/client';
 import { getTotalXp } from '@/modules/motivation/logic/days';
@@ -44,6 +44,7 @@ class FakeWebSocket {
   }
 }
 
+const LOGIN_URL = `${API_URL}/auth/login`;
 const SYNC_URL = `${API_URL}/sync`;
 const learner = playLessons(createLearner(), 1);
 const mockServer = setupServer();
@@ -137,6 +138,35 @@ describe('signing in', () => {
     expect(requestCount).toBe(0);
   });
 
+  test.each([
+    ['email', 'E-mail address'],
+    ['password', 'Password'],
+  ])('the server’s refusal of the %s is shown until that field is edited', async (field, label) => {
+    const body = { detail: 'This value was refused.', field };
+    mockServer.use(http.post(LOGIN_URL, () => HttpResponse.json(body, { status: 422 })));
+    await renderApp(learner, '/profile');
+    await submitLogin(TEST_LOGIN.email, TEST_LOGIN.password);
+    expect(screen.getByText(body.detail)).toBeVisible();
+    fireEvent.changeText(screen.getByLabelText(label), 'can@example.com');
+    await waitForRequests();
+    expect(screen.queryByText(body.detail)).toBeNull();
+  });
+
+  test('a throttled attempt shows the delay that the server names', async () => {
+    const body = { detail: 'Too many attempts. Try again in 15 minutes.' };
+    mockServer.use(http.post(LOGIN_URL, () => HttpResponse.json(body, { status: 429 })));
+    await renderApp(learner, '/profile');
+    await submitLogin(TEST_LOGIN.email, TEST_LOGIN.password);
+    expect(screen.getByText(body.detail)).toBeVisible();
+  });
+
+  test('a proxy’s error page is reported in general terms', async () => {
+    mockServer.use(http.post(LOGIN_URL, () => HttpResponse.html('<p>nginx</p>', { status: 502 })));
+    await renderApp(learner, '/profile');
+    await submitLogin(TEST_LOGIN.email, TEST_LOGIN.password);
+    expect(screen.getByText(/^Something went wrong/)).toBeVisible();
+  });
+
   test('a wrong password is reported and the typed address is kept', async () => {
     await renderApp(learner, '/profile');
     await submitLogin(TEST_LOGIN.email, 'wrong');
@@ -227,6 +257,13 @@ describe('sync triggers', () => {
     await waitForRequests();
     expect(FakeWebSocket.instances).toHaveLength(2);
   });
+});
+
+test('the progress page’s address is shown when no browser opens it', async () => {
+  jest.spyOn(Linking, 'openURL').mockRejectedValueOnce(new Error('No activity handles the URL'));
+  await renderSignedIn();
+  await pressButton(/^Progress page/);
+  expect(screen.getByText(`Visit ${API_URL} in a browser`)).toBeVisible();
 });
 
 test('the prompt to sign in again appears only once the session has expired', () => {

@@ -1,3 +1,5 @@
+import { addDays } from 'date-fns/addDays';
+
 import { ApiError, NetworkError } from '@/lib/api/client';
 import { toLocalDate } from '@/lib/dates';
 import { serializeBackup } from '@/modules/backup/logic/serializeBackup';
@@ -221,7 +223,17 @@ describe('the summary', () => {
       totalXp: 40,
       xpGoal: 20,
       xpByDate: { '2026-09-21': 7, [TODAY]: 30 },
+      goalByDate: {},
     });
+  });
+
+  test('keeps the goal of earlier days after the goal is changed', async () => {
+    deviceA.updateData(earnXp(20));
+    deviceA.now = addDays(NOW, 1);
+    deviceA.updateData(earnXp(20));
+    deviceA.updateData((data, now) => putSetting(data, 'xpGoal', 50, now));
+    await deviceA.syncRecords();
+    expect(getSummary()?.goalByDate).toEqual({ [TODAY]: 20 });
   });
 
   test('has no level once the course is complete', async () => {

@@ -47,6 +47,7 @@ export function AccountScreen({ websiteUrl, onDeletionFinished, onContinue }: Ac
   const { streak, lessonCount, wordCount } = summarizeProgress(data, today);
   const status = useSyncStatus();
   const [openSheet, setOpenSheet] = useState<'signOut' | 'delete'>();
+  const [hasBrowserFailed, setHasBrowserFailed] = useState(false);
   const closeSheet = () => setOpenSheet(undefined);
   const { icon, tone, title, message } = describeSyncStatus(status, queuedCount);
   useAnnouncement(title);
@@ -92,8 +93,10 @@ export function AccountScreen({ websiteUrl, onDeletionFinished, onContinue }: Ac
               icon="globe-outline"
               tone="blue"
               title="Progress page"
-              subtitle="Opens in your browser"
-              onPress={() => void openURL(websiteUrl)}
+              subtitle={
+                hasBrowserFailed ? `Visit ${websiteUrl} in a browser` : 'Opens in your browser'
+              }
+              onPress={() => void openURL(websiteUrl).catch(() => setHasBrowserFailed(true))}
             />
             <ListRow
               icon="log-out-outline"

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { MessageScreen } from '@/components/MessageScreen';
 import { getApiUrl } from '@/lib/api/client';
-import { navigateBack , leaveOnboarding } from '@/lib/navigation';
+import { navigateBack, leaveOnboarding } from '@/lib/navigation';
 import type { AppData } from '@/state/schema';
 import { useAppData } from '@/state/store';
 

@@ -1,26 +1,20 @@
 import { format } from 'date-fns/format';
 
 import type { IconName } from '@/components/Icon';
-import { ApiError, NetworkError } from '@/lib/api/client';
+import { ApiError, isUnauthorized, NetworkError } from '@/lib/api/client';
 import { toLocalDate, type LocalDate } from '@/lib/dates';
 import { formatCount } from '@/lib/format';
 import type { Tone } from '@/lib/theme';
 
 import type { SyncStatus } from '../syncStatus';
 
-const MESSAGES_BY_STATUS: Record<number, string> = {
-  401: 'The e-mail address or the password is wrong.',
-  409: 'This e-mail address already has a profile. Sign in instead.',
-  422: 'These details weren’t accepted. Check them and try again.',
-  429: 'Too many attempts. Wait a few minutes, then try again.',
-};
-
 export function describeRequestError(error: unknown): string {
   if (error instanceof NetworkError) {
     return 'The server can’t be reached. Check your connection and try again.';
   }
-  const message = error instanceof ApiError ? MESSAGES_BY_STATUS[error.status] : undefined;
-  return message ?? 'Something went wrong. Please try again later.';
+  if (isUnauthorized(error)) return 'The e-mail address or the password is wrong.';
+  const serverMessage = error instanceof ApiError ? error.body?.detail : undefined;
+  return serverMessage ?? 'Something went wrong. Please try again later.';
 }
 
 export function describeLastSync(lastSyncAt: number | null, today: LocalDate): string {

@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
 import { useAdapters } from '@/adapters/AdaptersContext';
+import { ApiError } from '@/lib/api/client';
 import { useAppData } from '@/state/store';
 
 import { signIn, type Account, type ProgressChoice } from '../account';
@@ -20,13 +21,18 @@ export function useAuthForm(initialNotice: NoticeProps | undefined) {
   const [notice, setNotice] = useState(initialNotice);
   /** An authenticated account that waits for the learner's `ProgressChoice`. */
   const [pendingAccount, setPendingAccount] = useState<Account>();
-  const { control, handleSubmit, clearErrors, setFocus, formState } = useForm<AuthFormValues>({
-    resolver: zodResolver(authFormSchemas[mode]),
-    defaultValues: { email: useAppData.getState().sync.email ?? '', password: '' },
-  });
+  const { control, handleSubmit, clearErrors, setError, setFocus, formState } =
+    useForm<AuthFormValues>({
+      resolver: zodResolver(authFormSchemas[mode]),
+      defaultValues: { email: useAppData.getState().sync.email ?? '', password: '' },
+    });
 
-  const showError = (error: unknown) =>
-    setNotice({ tone: 'red', message: describeRequestError(error) });
+  function showError(error: unknown): void {
+    const message = describeRequestError(error);
+    const field = error instanceof ApiError ? error.body?.field : undefined;
+    if (field) setError(field, { message }, { shouldFocus: true });
+    else setNotice({ tone: 'red', message });
+  }
 
   function changeMode(nextMode: AuthMode): void {
     setMode(nextMode);
