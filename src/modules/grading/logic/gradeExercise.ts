@@ -2,6 +2,7 @@ import type { Exercise, ExerciseOf, Language } from '@/modules/course/data/schem
 
 import { getDisplayAnswer, restoreSentenceCase } from './alternatives';
 import { gradeTextAnswer, type TextGrade } from './gradeTextAnswer';
+import { findNearestAnswer } from './nearestAnswer';
 import { normalizeAnswer } from './normalize';
 import { findMatchingExplanations, getGeneralExplanation } from './patterns';
 import { findSuffixSolution, getSuffixSegments } from './suffixWord';
@@ -107,19 +108,21 @@ function gradeText(exercise: Exercise, input: string): Feedback {
 }
 
 /** A distractor is wrong even where typing it would be accepted, as `kar` is for `kâr`. */
-function gradeChoice(exercise: Exercise, option: string): Feedback {
+function isOptionCorrect(exercise: Exercise, option: string): boolean {
   const language = getAnswerLanguage(exercise);
-  const isCorrect =
-    normalizeAnswer(option, language) === normalizeAnswer(getModelAnswer(exercise), language);
+  return normalizeAnswer(option, language) === normalizeAnswer(getModelAnswer(exercise), language);
+}
+
+function gradeChoice(exercise: Exercise, option: string): Feedback {
   const { correctAnswer, diagnosis, hint } = gradeInput(exercise, option, exercise.answers);
   // Options that differ in their words differ in meaning, which no diagnosis explains.
   const isFormError =
     exercise.type === 'mc' &&
-    language === 'tr' &&
+    exercise.optionLanguage === 'tr' &&
     diagnosis !== undefined &&
     !WORD_LEVEL_CAUSES.includes(diagnosis.cause);
   return createFeedback(exercise, option, {
-    isCorrect,
+    isCorrect: isOptionCorrect(exercise, option),
     correctAnswer,
     diagnosis: isFormError ? diagnosis : undefined,
     hint: isFormError ? hint : undefined,
@@ -143,6 +146,11 @@ function gradeCells(exercise: ExerciseOf<'conjugation'>, cells: string[]): Feedb
   };
 }
 
+/** Returns the word or sentence that the placed chips or tiles in `items` spell. */
+export function joinSequence(exercise: Exercise, items: string[]): string {
+  return exercise.type === 'suffix' ? getSuffixSegments(exercise, items).join('') : items.join(' ');
+}
+
 /** Throws when `response.kind` cannot answer `exercise.type`. */
 export function gradeExercise(exercise: Exercise, response: ExerciseResponse): Feedback {
   if (exercise.type === 'match') {
@@ -153,11 +161,7 @@ export function gradeExercise(exercise: Exercise, response: ExerciseResponse): F
   } else if (exercise.type === 'conjugation') {
     if (response.kind === 'cells') return gradeCells(exercise, response.cells);
   } else if (response.kind === 'sequence') {
-    const input =
-      exercise.type === 'suffix'
-        ? getSuffixSegments(exercise, response.items).join('')
-        : response.items.join(' ');
-    return gradeText(exercise, input);
+    return gradeText(exercise, joinSequence(exercise, response.items));
   } else if (response.kind === 'choice') {
     return gradeChoice(exercise, response.option);
   } else if (response.kind === 'text') {
@@ -166,4 +170,14 @@ export function gradeExercise(exercise: Exercise, response: ExerciseResponse): F
   throw new Error(
     `Response kind "${response.kind}" does not fit exercise ${exercise.id} of type "${exercise.type}"`
   );
+}
+
+/** Returns the verdict of `gradeExercise` without the cost of marking and diagnosing the answer. */
+export function isResponseCorrect(exercise: Exercise, response: ExerciseResponse): boolean {
+  if (response.kind === 'cells' || response.kind === 'pairs') {
+    return gradeExercise(exercise, response).isCorrect;
+  }
+  if (response.kind === 'choice') return isOptionCorrect(exercise, response.option);
+  const input = response.kind === 'text' ? response.text : joinSequence(exercise, response.items);
+  return findNearestAnswer(input, exercise.answers, getAnswerLanguage(exercise)).isMatch;
 }

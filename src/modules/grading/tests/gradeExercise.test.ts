@@ -10,9 +10,15 @@ import {
   SUFFIX,
   TILES,
 } from './fixtures';
-import { getCorrectResponse, getModelAnswer, gradeExercise } from '../logic/gradeExercise';
+import {
+  getCorrectResponse,
+  getModelAnswer,
+  gradeExercise,
+  isResponseCorrect,
+} from '../logic/gradeExercise';
 import { isMatchingPair } from '../logic/pairs';
 import { findSuffixSolution, getSuffixSegments } from '../logic/suffixWord';
+import type { ExerciseResponse } from '../logic/types';
 
 function gradeText(exercise: Exercise, text: string) {
   return gradeExercise(exercise, { kind: 'text', text });
@@ -42,6 +48,18 @@ test.each([
   [MATCH, 'ben = I, sen = you, biz = we, siz = you'],
 ])('formats model answer %#', (exercise, expected) => {
   expect(getModelAnswer(exercise)).toBe(expected);
+});
+
+test.each<[Exercise, ExerciseResponse]>([
+  [FILL, { kind: 'text', text: 'cocugum' }],
+  [CHOICE, { kind: 'choice', option: 'kitapım' }],
+  [TILES, { kind: 'sequence', items: ['gidiyorum'] }],
+  [SUFFIX, { kind: 'sequence', items: ['ta'] }],
+  [CONJUGATION, { kind: 'cells', cells: ['geldim'] }],
+  [MATCH, { kind: 'pairs', mistakeCount: 1 }],
+])('isResponseCorrect separates correct and wrong response %#', (exercise, wrongResponse) => {
+  expect(isResponseCorrect(exercise, getCorrectResponse(exercise))).toBe(true);
+  expect(isResponseCorrect(exercise, wrongResponse)).toBe(false);
 });
 
 test('throws on a response of the wrong kind', () => {

@@ -1,6 +1,6 @@
 import { loadExercise } from '@/modules/course/data/content';
 import { mergeLessonResults } from '@/modules/course/logic/progress';
-import { gradeExercise } from '@/modules/grading/logic/gradeExercise';
+import { isResponseCorrect } from '@/modules/grading/logic/gradeExercise';
 import type { ExerciseResponse } from '@/modules/grading/logic/types';
 import { incrementCounter } from '@/modules/motivation/logic/counters';
 import { applyXpEvent } from '@/modules/motivation/logic/xp';
@@ -36,7 +36,7 @@ export function submitResponse(
   const [exerciseId] = run.queue;
   if (!exerciseId || run.response) return { data, run };
 
-  const { isCorrect } = gradeExercise(loadExercise(exerciseId), response);
+  const isCorrect = isResponseCorrect(loadExercise(exerciseId), response);
   const isPractise = run.target.kind === 'practise';
   const xp = isPractise && isCorrect && isMissed(data, exerciseId) ? PRACTISE_ITEM_XP : 0;
   const nextRun: Run = {

@@ -29,6 +29,8 @@ export function putRun(data: AppData, run: Run): AppData {
 }
 
 export function deleteRun(data: AppData, target: RunTarget): AppData {
-  const entries = Object.entries(data.runs).filter(([key]) => key !== getRunKey(target));
+  const runKey = getRunKey(target);
+  if (!data.runs[runKey]) return data;
+  const entries = Object.entries(data.runs).filter(([key]) => key !== runKey);
   return { ...data, runs: Object.fromEntries(entries) };
 }

@@ -1,7 +1,7 @@
 import type { RandomSource } from '@/lib/random';
 import { loadExercise } from '@/modules/course/data/content';
 import { getCourseProgress } from '@/modules/course/logic/progress';
-import { gradeExercise } from '@/modules/grading/logic/gradeExercise';
+import { isResponseCorrect } from '@/modules/grading/logic/gradeExercise';
 import type { ExerciseResponse } from '@/modules/grading/logic/types';
 import type { AppData } from '@/state/schema';
 
@@ -38,8 +38,7 @@ export function answerQuestion(
   const attempt = findUnfinishedAttempt(data);
   if (!attempt || getCurrentQuestionId(attempt) !== questionId) return data;
 
-  const isCorrect =
-    response !== null && gradeExercise(loadExercise(questionId), response).isCorrect;
+  const isCorrect = response !== null && isResponseCorrect(loadExercise(questionId), response);
   const answered = { ...attempt, answers: [...attempt.answers, { response, isCorrect }] };
   if (answered.answers.length === getQuestionCount(answered))
     return finishAttempt(data, answered, now);

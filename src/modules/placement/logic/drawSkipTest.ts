@@ -23,14 +23,14 @@ const FRESH = -1;
 interface DrawOptions {
   level: Level;
   progress: CourseProgress;
-  /** Questions of recent attempts, oldest first. */
+  /** Questions to avoid. A forced repeat takes the one whose last index is lowest. */
   recentIds: string[];
   random: RandomSource;
 }
 
 interface Draw {
   questions: Exercise[];
-  /** How recently each recent question was asked. Higher is more recent. */
+  /** The last index of each question in `recentIds`. */
   recency: Map<string, number>;
   random: RandomSource;
 }
@@ -43,7 +43,7 @@ function filterByTypeLimits(exercises: Exercise[], questions: Exercise[]): Exerc
   return exercises.filter((exercise) => isChoiceAllowed || !isChoice(exercise));
 }
 
-/** Adds a question from `unit` if the limits allow one. A repeat is the last resort, oldest first. */
+/** Adds a question from `unit` if the limits allow one. A repeat is the last resort. */
 function addQuestion(draw: Draw, unit: UnitOutline, isRepeatAllowed: boolean): boolean {
   const exercises = listEligibleExercises(unit);
   const undrawn = exercises.filter((exercise) => !draw.questions.includes(exercise));

@@ -3,7 +3,7 @@ import { pickItem, shuffleItems, type RandomSource } from '@/lib/random';
 import { loadUnitExercises } from '@/modules/course/data/content';
 import type { Level } from '@/modules/course/data/levels';
 import { getExerciseUnitId, listLevelUnits, type UnitOutline } from '@/modules/course/data/outline';
-import type { Exercise, ExerciseType } from '@/modules/course/data/schema';
+import type { Exercise, ExerciseOf, ExerciseType } from '@/modules/course/data/schema';
 
 /** Free translation is left out, so that a valid but unlisted sentence cannot cost a level. */
 const ELIGIBLE_TYPES: ExerciseType[] = ['fill', 'suffix', 'tiles', 'mc', 'reading'];
@@ -12,7 +12,7 @@ export function isTyped(exercise: Exercise): boolean {
   return exercise.type === 'fill';
 }
 
-export function isChoice(exercise: Exercise): boolean {
+export function isChoice(exercise: Exercise): exercise is ExerciseOf<'mc' | 'reading'> {
   return exercise.type === 'mc' || exercise.type === 'reading';
 }
 

@@ -11,7 +11,7 @@ interface ResultText {
   subtitle: string;
 }
 
-export function describeLevelRange(lastLevel: Level, firstLevel: Level = 'A1'): string {
+export function describeLevelRange(lastLevel: Level, firstLevel = lastLevel): string {
   return firstLevel === lastLevel ? lastLevel : `${firstLevel}–${lastLevel}`;
 }
 

@@ -25,18 +25,20 @@ function listRecentIds({ placement }: AppData): string[] {
 /** The questions count as recent at once, so leaving and starting again draws new ones. */
 export function startSkipTest(data: AppData, level: Level, random: RandomSource): AppData {
   const { attempt: previous, recentTests } = data.placement;
+  const levelTests = recentTests.filter((test) => test.level === level);
   const questionIds = drawSkipTest({
     level,
     progress: getCourseProgress(data),
-    recentIds: listRecentIds(data),
+    // This level's own tests go last, so that a forced repeat comes from another attempt.
+    recentIds: [...listRecentIds(data), ...levelTests.flatMap((test) => test.questionIds)],
     random,
   });
-  const tests = [...recentTests, { level, questionIds }];
-  const expiredTests = tests.filter((test) => test.level === level).slice(0, -RECENT_TEST_COUNT);
+  const newTest = { level, questionIds };
+  const expiredTests = [...levelTests, newTest].slice(0, -RECENT_TEST_COUNT);
   return {
     ...data,
     placement: {
-      recentTests: tests.filter((test) => !expiredTests.includes(test)),
+      recentTests: [...recentTests, newTest].filter((test) => !expiredTests.includes(test)),
       attempt: {
         kind: 'test',
         level,

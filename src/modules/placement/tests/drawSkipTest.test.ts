@@ -1,13 +1,13 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createRandomSource } from '@/lib/random';
 import { loadExercise } from '@/modules/course/data/content';
 import type { Level } from '@/modules/course/data/levels';
-import { getExerciseUnitId, getUnit, listLevelUnits } from '@/modules/course/data/outline';
+import { getExerciseUnitId, getUnit, LESSONS, listLevelUnits } from '@/modules/course/data/outline';
 import { getCourseProgress, isUnitFinished } from '@/modules/course/logic/progress';
 import type { AppData } from '@/state/schema';
 
-import { testSituation } from './progressArbitrary';
+import { createLearnerWithLessons, testSituation } from './progressArbitrary';
 import { listUnfinishedEarlierLevels } from '../logic/drawSkipTest';
 import { getQuestionLevel } from '../logic/levelFinder';
 import { listEligibleExercises } from '../logic/questionPool';
@@ -96,6 +96,24 @@ test('a retake repeats no question from the last two attempts', () => {
     const recentIds = earlierTests.slice(-2).flat();
     expect(questionIds.filter((questionId) => recentIds.includes(questionId))).toEqual([]);
   });
+});
+
+test('a retake repeats no question after tests of another level used the rest of a unit', () => {
+  const lessonIds = LESSONS.map(({ id }) => id).filter((id) => id < getUnit(54).lessons[2]!.id);
+  const learner = createLearnerWithLessons(lessonIds);
+  fc.assert(
+    fc.property(fc.nat(), (seed) => {
+      const random = createRandomSource(seed);
+      let data = learner;
+      const [first, second, , , retake] = (['C1', 'C1', 'C2', 'C2', 'C1'] as const).map((level) => {
+        data = startSkipTest(data, level, random);
+        return data.placement.attempt!.questionIds;
+      });
+      const recentIds = [...first!, ...second!];
+      expect(retake!.filter((questionId) => recentIds.includes(questionId))).toEqual([]);
+    }),
+    { seed: 1, numRuns: 100 }
+  );
 });
 
 test('questions are in lesson order', () => {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { LEVELS } from '@/modules/course/data/levels';
 import { LESSONS, UNITS } from '@/modules/course/data/outline';
@@ -6,7 +6,7 @@ import { getCourseProgress, isLevelFinished } from '@/modules/course/logic/progr
 import { putRecords } from '@/state/records';
 import { createLearner, NOW } from '@tests/support/learner';
 
-function createLearnerWithLessons(lessonIds: number[]) {
+export function createLearnerWithLessons(lessonIds: number[]) {
   const results = lessonIds.map((lessonId) => [
     `${lessonId}:device1`,
     { lessonId, bestAccuracy: 0.8, completedAt: lessonId },

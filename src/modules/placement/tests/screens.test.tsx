@@ -25,6 +25,11 @@ test('the introduction says how many lessons a pass marks done', async () => {
   expect(screen.getByText(/marks 96 lessons in A1–A2 done/)).toBeOnTheScreen();
 });
 
+test('the introduction leaves finished levels out of what a pass marks done', async () => {
+  await renderApp(takeSkipTest(learner, 'A1', 20), '/placement/A2');
+  expect(screen.getByText(/marks 48 lessons in A2 done/)).toBeOnTheScreen();
+});
+
 test('a finished level offers no test', async () => {
   await renderApp(takeSkipTest(learner, 'A1', 20), '/placement/A1');
   expect(screen.getByText('You have finished A1')).toBeOnTheScreen();

@@ -11,17 +11,14 @@ import {
   getAnswerLanguage,
   getCorrectResponse,
   gradeExercise,
+  joinSequence,
 } from '@/modules/grading/logic/gradeExercise';
-import { getSuffixSegments } from '@/modules/grading/logic/suffixWord';
 import type { ExerciseResponse } from '@/modules/grading/logic/types';
 
 function describeResponse(exercise: Exercise, response: ExerciseResponse | null): string {
   if (response?.kind === 'text') return response.text;
   if (response?.kind === 'choice') return response.option;
-  if (response?.kind !== 'sequence') return 'I don’t know';
-  return exercise.type === 'suffix'
-    ? getSuffixSegments(exercise, response.items).join('')
-    : response.items.join(' ');
+  return response?.kind === 'sequence' ? joinSequence(exercise, response.items) : 'I don’t know';
 }
 
 /** Returns the question's Turkish and English parts. */

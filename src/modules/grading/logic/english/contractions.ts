@@ -15,7 +15,12 @@ const UNAMBIGUOUS_ENDINGS = new Map([
 
 /** Words whose 's is never a possessive. */
 const PRONOUNS = createWordSet('he she it that there here what who where when why how');
-const ADVERBS = createWordSet('not never just already always also ever still only really probably');
+/** Words that can stand between an auxiliary and its verb. */
+const ADVERBS = createWordSet(`
+  not never just already always also ever still only really probably actually allegedly almost
+  apparently before certainly clearly definitely even evidently finally long nearly obviously
+  often once recently reportedly supposedly
+`);
 /** Words that follow `is` or `has` but not a possessive. */
 const PREDICATE_OPENERS = createWordSet(`
   a an the not here there in at on from with too so my your his her our their been got going

@@ -33,7 +33,7 @@ const FAMILIES: [RegExp, string][] = [
   ],
   [/(calib|cent|fib|lit|meag|met|somb|theat)re(s?)$/, '$1er$2'],
   [
-    /(apolog|author|capital|categor|character|civil|critic|digit|emphas|familiar|final|general|global|hospital|industrial|legal|maxim|memor|minim|mobil|modern|national|normal|organ|priorit|privat|real|recogn|social|special|stabil|standard|summar|symbol|sympath|urban|util|visual)is(e[drs]?|ers|ing|ations?)$/,
+    /(apolog|author|capital|categor|character|civil|critic|digit|emphas|familiar|final|general|global|hospital|industrial|legal|maxim|memor|minim|mobil|modern|national|normal|organ|priorit|privat|real|recogn|sensit|social|special|stabil|standard|summar|symbol|sympath|urban|util|visual)is(e[drs]?|ers|ing|ations?)$/,
     '$1iz$2',
   ],
   [/(anal|paral)ys(e[ds]?|ing)$/, '$1yz$2'],
