@@ -6,6 +6,7 @@ import { createThemedStyles, fixedColors } from '@/lib/theme';
 
 import { ScrollArea } from './ScrollArea';
 import { SlideUp } from './SlideUp';
+import { useTapGuard } from './useTapGuard';
 
 interface BottomSheetProps {
   accessibilityLabel: string;
@@ -17,6 +18,7 @@ interface BottomSheetProps {
 export function BottomSheet({ accessibilityLabel, onClose, children }: BottomSheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isGuarding = useTapGuard();
   return (
     <Modal
       transparent
@@ -29,6 +31,7 @@ export function BottomSheet({ accessibilityLabel, onClose, children }: BottomShe
         <Pressable
           role="button"
           accessibilityLabel="Dismiss"
+          disabled={isGuarding}
           onPress={onClose}
           style={StyleSheet.absoluteFill}
         />

@@ -12,7 +12,7 @@ const findTurkishVoice = memoizeByReference((speech: Speech) =>
   speech.findTurkishVoice().catch(() => undefined)
 );
 
-/** Speaks Turkish `text` with the on-device voice. Renders nothing if the phone has none. */
+/** Speaks Turkish `text` with the on-device voice. Renders nothing if the phone has none, or it fails. */
 export function SpeakButton({ text, tone = 'green' }: { text: string; tone?: Tone }) {
   const { speech } = useAdapters();
   const [voiceId, setVoiceId] = useState<string>();
@@ -25,7 +25,7 @@ export function SpeakButton({ text, tone = 'green' }: { text: string; tone?: Ton
       icon="volume-high"
       tone={tone}
       accessibilityLabel={`Listen to ${text}`}
-      onPress={() => void speech.speakText(text, voiceId)}
+      onPress={() => void speech.speakText(text, voiceId).catch(() => setVoiceId(undefined))}
     />
   );
 }

@@ -188,3 +188,26 @@ test('the course map opens at the current lesson', async ({ page }) => {
   ).toBeInViewport({ ratio: 1 });
   await expect(getButton(page, /^Already know A1/)).toBeInViewport({ ratio: 1 });
 });
+
+async function doubleTap(page: Page, target: Locator) {
+  await target.click({ trial: true });
+  await target.hover();
+  for (let count = 0; count < 2; count += 1) {
+    await page.mouse.down();
+    await page.mouse.up();
+    await page.waitForTimeout(80);
+  }
+}
+
+test('a double tap that leaves a screen presses nothing on the next one', async ({ page }) => {
+  await openApp(page, createLearner());
+  await pressButton(page, 'Practise, 0 missed');
+  await doubleTap(page, getButton(page, 'Done'));
+  await expect(page.getByRole('tab', { name: 'Home' })).toHaveAttribute('aria-selected', 'true');
+});
+
+test('a double tap that opens a sheet leaves it open', async ({ page }) => {
+  await openExercise(page, SAMPLE_EXERCISE_IDS.mc);
+  await doubleTap(page, getButton(page, 'Close'));
+  await expect(getButton(page, 'Keep going')).toBeVisible();
+});

@@ -37,7 +37,7 @@ test('the grid holds 32 achievements, each with a detail sheet', async ({ page }
 
 test('the banner clears the prompt, lets taps through and is not shown again', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
-  const learner = addMissedItem(createNewLearner(NOW), SAMPLE_EXERCISE_IDS.mc, NOW);
+  const learner = addMissedItem(createNewLearner(), SAMPLE_EXERCISE_IDS.mc, NOW);
   await openApp(page, applyXpEvent(learner, { xp: 18 }, NOW), '/practise');
   const exercise = await enterResponse(page, true);
   const closeBox = (await getButton(page, 'Close').boundingBox())!;

@@ -37,7 +37,7 @@ async function disableLongTimers(page: Page): Promise<void> {
 test.beforeEach(({ page }) => page.clock.setSystemTime(NOW));
 
 test('Me on the first day', async ({ page }) => {
-  await openApp(page, createNewLearner(NOW), '/me');
+  await openApp(page, createNewLearner(), '/me');
   await getButton(page, 'Start a lesson').waitFor();
   await inspectScreen(page, 'me-first-day');
 });
@@ -66,7 +66,7 @@ test('Me after five years', async ({ page }) => {
 });
 
 test('the goal and two achievements at the end of a lesson', async ({ page }) => {
-  const learner = putSetting(createNewLearner(NOW), 'xpGoal', 10, NOW);
+  const learner = putSetting(createNewLearner(), 'xpGoal', 10, NOW);
   let step = startRun(learner, { kind: 'lesson', lessonId: 1 }, NOW);
   while (step.run.queue.length > 1) step = playExercise(step, true, NOW);
   await openApp(page, step.data, '/lesson/1');
@@ -77,7 +77,7 @@ test('the goal and two achievements at the end of a lesson', async ({ page }) =>
 });
 
 test('the goal met during Practise', async ({ page }) => {
-  const learner = addMissedItem(createNewLearner(NOW), SAMPLE_EXERCISE_IDS.mc, NOW);
+  const learner = addMissedItem(createNewLearner(), SAMPLE_EXERCISE_IDS.mc, NOW);
   await openApp(page, applyXpEvent(learner, { xp: 18 }, NOW), '/practise');
   await disableLongTimers(page);
   await enterResponse(page, true);

@@ -6,7 +6,7 @@ import { useTheme, type Tone } from '@/lib/theme';
 import type { CardState } from '../logic/cards';
 import { STATE_LABELS } from '../logic/labels';
 
-export const STATE_TONES = { new: 'blue', learning: 'amber', review: 'green' } satisfies Record<
+const STATE_TONES = { new: 'blue', learning: 'amber', review: 'green' } satisfies Record<
   CardState['state'],
   Tone
 >;

@@ -1,6 +1,7 @@
+import { memoizeByReference } from '@/lib/memoize';
 import { unitLoaders, unitTextLoaders } from '@content/generated/loaders';
 
-import { getExerciseUnitId, type LessonOutline } from './outline';
+import { getExerciseUnitId, getUnit, type LessonOutline, type UnitOutline } from './outline';
 import type { Exercise, Lesson } from './schema';
 
 export interface UnitTexts {
@@ -25,9 +26,13 @@ export function loadLesson({ id, unitId }: LessonOutline): Lesson {
   return lesson;
 }
 
+const listUnitExercises = memoizeByReference((unit: UnitOutline) =>
+  runLoader(unitLoaders, unit.id).lessons.flatMap((lesson) => lesson.exercises)
+);
+
 /** Returns the unit's exercises in lesson order. */
 export function loadUnitExercises(unitId: number): Exercise[] {
-  return runLoader(unitLoaders, unitId).lessons.flatMap((lesson) => lesson.exercises);
+  return listUnitExercises(getUnit(unitId));
 }
 
 export function loadExercise(exerciseId: string): Exercise {

@@ -1,4 +1,5 @@
 import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
@@ -13,6 +14,7 @@ const SLOW_RATE = 0.65;
 export function AudioControls({ clipName }: { clipName: string }) {
   const player = useAudioPlayer(audioLoaders[clipName]?.());
   const { playing } = useAudioPlayerStatus(player);
+  const [hasFailed, setHasFailed] = useState(false);
 
   async function playClip(rate: number): Promise<void> {
     // The learner asked for this sound, so it plays even with the silent switch on.
@@ -22,12 +24,17 @@ export function AudioControls({ clipName }: { clipName: string }) {
     player.play();
   }
 
+  function startClip(rate: number): void {
+    setHasFailed(false);
+    playClip(rate).catch(() => setHasFailed(true));
+  }
+
   return (
     <View style={styles.controls}>
       <RaisedPressable
         accessibilityLabel="Play audio"
         solidColors={solidColors.blue}
-        onPress={() => void playClip(1)}
+        onPress={() => startClip(1)}
         style={styles.play}
         faceStyle={styles.face}
       >
@@ -39,7 +46,7 @@ export function AudioControls({ clipName }: { clipName: string }) {
       <RaisedPressable
         accessibilityLabel="Play slowly"
         tone="blue"
-        onPress={() => void playClip(SLOW_RATE)}
+        onPress={() => startClip(SLOW_RATE)}
         style={styles.slow}
         faceStyle={styles.face}
       >
@@ -48,12 +55,18 @@ export function AudioControls({ clipName }: { clipName: string }) {
           Slow
         </Text>
       </RaisedPressable>
+      {hasFailed && (
+        <Text role="alert" variant="secondary" color="red" style={styles.failure}>
+          The audio didn’t play. Try again, or choose “Can’t listen now”.
+        </Text>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  controls: { flexDirection: 'row', gap: 12, marginTop: 4 },
+  failure: { width: '100%' },
+  controls: { flexDirection: 'row', flexWrap: 'wrap', gap: 12, marginTop: 4 },
   play: { flex: 3 },
   slow: { flex: 2 },
   face: {

@@ -28,6 +28,9 @@ function TypedPrompt({ exercise }: Pick<TypedExerciseProps, 'exercise'>) {
           </Text>
           {exercise.lemma && (
             <View style={styles.lemma}>
+              <Text variant="secondary" color="secondary">
+                Use
+              </Text>
               <Pill label={exercise.lemma} language="tr" />
             </View>
           )}
@@ -97,7 +100,7 @@ export function TypedExercise({
 
 const styles = StyleSheet.create({
   translation: { fontSize: 17, lineHeight: 24 },
-  lemma: { flexDirection: 'row' },
+  lemma: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
   sentenceField: { minHeight: 104, maxHeight: 160, textAlignVertical: 'top' },
   compactSentenceField: { minHeight: 80, maxHeight: 80 },
 });

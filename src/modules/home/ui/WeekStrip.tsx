@@ -10,12 +10,15 @@ import { getDayTotals, isGoalMet } from '@/modules/motivation/logic/days';
 import { useAppData } from '@/state/store';
 import { useToday } from '@/state/today';
 
-/** This week's days, ticked where the goal was met. */
+/** This week's days, ticked where the goal was met and dotted where some XP was earned. */
 export function WeekStrip() {
   const today = useToday();
   const dates = listWeekDates(today);
   const metFlags = useAppData(
     useShallow((data) => dates.map((date) => isGoalMet(getDayTotals(data, date, today))))
+  );
+  const studiedFlags = useAppData(
+    useShallow((data) => dates.map((date) => getDayTotals(data, date, today).xp > 0))
   );
   const metDays = formatCount(metFlags.filter(Boolean).length, 'day');
   return (
@@ -38,6 +41,7 @@ export function WeekStrip() {
             ]}
           >
             {metFlags[index] && <Icon name="checkmark" size={14} color="ink" />}
+            {studiedFlags[index] && !metFlags[index] && <View style={styles.studiedMark} />}
           </View>
         </View>
       ))}
@@ -57,5 +61,6 @@ const styles = StyleSheet.create({
     backgroundColor: fixedColors.headerTrack,
   },
   todayDot: { borderWidth: 2, borderColor: fixedColors.gold },
+  studiedMark: { width: 8, height: 8, borderRadius: 4, backgroundColor: fixedColors.gold },
   metDot: { backgroundColor: fixedColors.white },
 });

@@ -68,6 +68,13 @@ describe('inputs', () => {
     expect(screen.getByLabelText('bizim')).toHaveDisplayValue('ğ');
   });
 
+  test('a clip that fails to play says so', async () => {
+    await renderExercise('listening');
+    jest.mocked(useAudioPlayer().seekTo).mockRejectedValueOnce(new Error('Player released'));
+    await pressButton('Play audio');
+    expect(screen.getByText(/didn’t play/)).toBeOnTheScreen();
+  });
+
   test('Slow plays the clip below normal speed', async () => {
     await renderExercise('listening');
     await pressButton('Play slowly');

@@ -6,7 +6,7 @@ import { createXpStat, type StatTileProps } from '@/components/StatTile';
 import { SummaryScreen } from '@/components/SummaryScreen';
 import { formatCount, formatDuration, formatPercent } from '@/lib/format';
 import { navigateBack } from '@/lib/navigation';
-import { getLesson, getUnit } from '@/modules/course/data/outline';
+import { getLesson, getUnit, LESSONS } from '@/modules/course/data/outline';
 import { findNextLesson, getCourseProgress } from '@/modules/course/logic/progress';
 import { DailyGoalCard } from '@/modules/motivation/ui/DailyGoalCard';
 import { useAppData } from '@/state/store';
@@ -49,7 +49,7 @@ function UnlockedContent({ lessonId }: { lessonId: number }) {
   const nextLesson = useAppData((data) => findNextLesson(getCourseProgress(data)));
   const lesson = getLesson(lessonId);
   const unit = getUnit(lesson.unitId);
-  if (nextLesson && nextLesson.id !== lessonId + 1) return null;
+  if ((nextLesson?.id ?? LESSONS.length + 1) !== lessonId + 1) return null;
   return (
     <ListGroup>
       {nextLesson && (
@@ -58,6 +58,7 @@ function UnlockedContent({ lessonId }: { lessonId: number }) {
           tone="green"
           title={nextLesson.title}
           subtitle="Next lesson unlocked"
+          onPress={() => router.replace(`/lesson/${nextLesson.id}`)}
         />
       )}
       {lesson.order === unit.lessons.length && (

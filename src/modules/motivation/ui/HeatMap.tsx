@@ -20,7 +20,7 @@ const LAST_LABELLED_COLUMN = WEEKS_PER_PAGE - 2;
 const LEGEND: { level: HeatLevel; label: string }[] = [
   { level: 'partial', label: 'Some XP' },
   { level: 'met', label: 'Goal met' },
-  { level: 'doubled', label: 'Doubled' },
+  { level: 'doubled', label: '2× goal' },
 ];
 
 function getColumn(dayIndex: number): number {

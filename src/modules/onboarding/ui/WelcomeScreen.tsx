@@ -1,4 +1,4 @@
-import { Redirect, router } from 'expo-router';
+import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -13,7 +13,6 @@ import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useIsCompactScreen } from '@/components/useIsCompactScreen';
 import { createThemedStyles, useTheme } from '@/lib/theme';
-import { useAppData } from '@/state/store';
 
 const BENEFITS: { icon: IconName; text: string }[] = [
   { icon: 'footsteps', text: 'A few minutes a day, A1 to C2' },
@@ -25,8 +24,6 @@ export function WelcomeScreen() {
   const styles = useStyles();
   const theme = useTheme();
   const isCompact = useIsCompactScreen();
-  const hasOnboarded = useAppData((data) => data.device.hasOnboarded);
-  if (hasOnboarded) return <Redirect href="/" />;
   return (
     <Screen hasGradientHeader>
       <GradientScrollArea contentContainerStyle={styles.content}>

@@ -33,10 +33,10 @@ function describeTestResult(test: AttemptOf<'test'>, progress: CourseProgress): 
     };
   }
   const advice = offer
-    ? `${offer.level} may suit you better.`
+    ? `Pass the ${offer.level} test to start at ${test.level}.`
     : `The ${test.level} lessons will fill the gaps.`;
   return {
-    title: `Not ${test.level} yet`,
+    title: verdict === 'nearMiss' ? `Nearly ${test.level}` : `Not ${test.level} yet`,
     subtitle: `A pass takes ${PASS_SCORE}. Nothing has changed. ${advice}`,
   };
 }

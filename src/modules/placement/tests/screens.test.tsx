@@ -77,3 +77,22 @@ test('the step up after a pass asks four questions', async () => {
   expect(useAppData.getState().placement.attempt).toMatchObject({ kind: 'probe', level: 'A2' });
   expect(screen.getByText('1/4')).toBeOnTheScreen();
 });
+
+test('the level choice offers to resume an interrupted test', async () => {
+  await renderApp(answerAttempt(startedTest, 2, 2), '/placement');
+  await pressButton(/^Resume: A2 skip test/);
+  expect(screen.getByText('3/20')).toBeOnTheScreen();
+});
+
+test('closing an offered test returns to the result', async () => {
+  await renderApp(takeSkipTest(learner, 'B1', 5), '/placement/attempt');
+  await pressButton('Try the A2 test');
+  await pressButton('Close');
+  expect(screen.getByText('Not B1 yet')).toBeOnTheScreen();
+});
+
+test('a stopped test is scored out of the questions answered', async () => {
+  await renderApp(answerAttempt(startedTest, 2, 7), '/placement/attempt');
+  await pressButton('Stop and see my result');
+  expect(screen.getByLabelText('2 of 7 right')).toBeOnTheScreen();
+});

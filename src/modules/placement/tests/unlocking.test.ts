@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createRandomSource } from '@/lib/random';
 import { getUnit } from '@/modules/course/data/outline';

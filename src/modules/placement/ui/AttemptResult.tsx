@@ -33,7 +33,7 @@ import { startProbe, startSkipTest } from '../logic/startAttempt';
 function acceptOffer({ kind, level }: Offer): void {
   if (kind === 'probe') updateAppData((data) => startProbe(data, level, Math.random));
   else if (kind === 'retest') updateAppData((data) => startSkipTest(data, level, Math.random));
-  else router.replace(`/placement/${level}`);
+  else router.navigate(`/placement/${level}`);
 }
 
 /** The offer leads, except after a pass, where starting the new level does. */
@@ -41,9 +41,10 @@ function ResultActions({ attempt, progress }: { attempt: Attempt; progress: Cour
   const offer = findOffer(attempt, progress);
   const level = findCurrentLevel(progress);
   const isOfferFirst = offer !== undefined && offer.kind !== 'probe';
+  const startLabel = level ? `Start ${level}` : 'See the course';
   const courseButton = (
     <Button
-      label={level ? `${isOfferFirst ? 'Stay at' : 'Start'} ${level}` : 'See the course'}
+      label={isOfferFirst ? 'Not now' : startLabel}
       variant={isOfferFirst ? 'outline' : 'solid'}
       onPress={() => router.dismissTo('/course')}
       hasTapGuard
@@ -87,6 +88,8 @@ export function AttemptResult({ attempt }: { attempt: Attempt }) {
   const missedCount = listMissedQuestionIds(attempt).length;
   // The finder asks above the learner's level on purpose, so its misses show no weakness.
   const hasWeakUnits = attempt.kind !== 'finder' && missedCount > 0;
+  const weakUnitsTitle =
+    attempt.kind === 'probe' ? `Ahead in ${attempt.level}` : 'Worth another look';
   const isPass = attempt.kind === 'test' && getVerdict(attempt) === 'pass';
   return (
     <Screen hasGradientHeader>
@@ -95,7 +98,7 @@ export function AttemptResult({ attempt }: { attempt: Attempt }) {
         <View style={styles.content}>
           <View style={styles.headingRow}>
             <Text role="heading" variant="heading">
-              {hasWeakUnits ? 'Worth another look' : 'How you did'}
+              {hasWeakUnits ? weakUnitsTitle : 'How you did'}
             </Text>
             <Button
               label="All answers"

@@ -14,15 +14,18 @@ import { getCourseProgress, isLevelFinished } from '@/modules/course/logic/progr
 import { LevelStar } from '@/modules/course/ui/LevelStar';
 import { updateAppData, useAppData } from '@/state/store';
 
+import { InterruptedAttemptRow } from './InterruptedAttemptRow';
 import { NothingToSkipScreen } from './NothingToSkipScreen';
 import { TestScreen } from './TestScreen';
 import { CAN_DO_STATEMENTS } from '../data/canDoStatements';
+import { findUnfinishedAttempt } from '../logic/attempts';
 import { FINDER_LENGTH } from '../logic/rules';
 import { startFinder } from '../logic/startAttempt';
 
 /** The learner picks a level from can-do statements, or lets the finder pick one. */
 export function PlacementScreen() {
   const progress = useAppData(getCourseProgress);
+  const attempt = useAppData(findUnfinishedAttempt);
   const [choice, setChoice] = useState<Level | 'finder'>('finder');
   const openLevels = LEVELS.filter((level) => !isLevelFinished(progress, level));
   if (openLevels.length === 0) return <NothingToSkipScreen title="You have finished the course" />;
@@ -40,6 +43,7 @@ export function PlacementScreen() {
         <Text role="heading" variant="title">
           How much Turkish do you know?
         </Text>
+        {attempt && <InterruptedAttemptRow attempt={attempt} />}
         <View role="radiogroup" accessibilityLabel="Your level" style={styles.options}>
           <OptionButton
             label="Find my level"

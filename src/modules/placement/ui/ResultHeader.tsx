@@ -31,23 +31,24 @@ export function ResultHeader({
   const isCompact = useIsCompactScreen();
   const { title, subtitle } = describeResult(attempt, progress);
   const score = getScore(attempt);
-  const count = getQuestionCount(attempt);
+  const count = attempt.answers.length;
   const offer = findOffer(attempt, progress);
-  const isTest = attempt.kind === 'test';
+  // A percentage of a short or stopped attempt would read as a grade.
+  const isPercentShown = attempt.kind === 'test' && count === getQuestionCount(attempt);
   useAnnouncement(`${score} of ${count}. ${title}. ${subtitle}`);
   return (
     <GradientHeader gradient="test" style={[styles.header, !isCompact && styles.spaciousHeader]}>
       <ProgressRing
         progress={score / count}
         size={isCompact ? 104 : 132}
-        color={isTest ? VERDICT_COLORS[getVerdict(attempt)] : fixedColors.sky}
+        color={attempt.kind === 'test' ? VERDICT_COLORS[getVerdict(attempt)] : fixedColors.sky}
         accessibilityLabel={`${score} of ${count} right`}
       >
         <Text variant={isCompact ? 'heading' : 'title'} color="white" allowFontScaling={false}>
-          {isTest ? formatPercent(score / count) : score}
+          {isPercentShown ? formatPercent(score / count) : score}
         </Text>
         <Text variant="caption" color="white" allowFontScaling={false}>
-          {isTest ? `${score} of ${count}` : `of ${count} right`}
+          {isPercentShown ? `${score} of ${count}` : `of ${count} right`}
         </Text>
       </ProgressRing>
       <Text role="heading" variant="title" color="white" isCentered>

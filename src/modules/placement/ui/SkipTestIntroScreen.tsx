@@ -15,6 +15,7 @@ import { getCourseProgress, isLevelFinished } from '@/modules/course/logic/progr
 import { LevelStar } from '@/modules/course/ui/LevelStar';
 import { updateAppData, useAppData } from '@/state/store';
 
+import { InterruptedAttemptRow } from './InterruptedAttemptRow';
 import { NothingToSkipScreen } from './NothingToSkipScreen';
 import { TestScreen } from './TestScreen';
 import { CAN_DO_STATEMENTS } from '../data/canDoStatements';
@@ -41,7 +42,7 @@ export function SkipTestIntroScreen() {
   const isInterrupted = attempt?.kind === 'test' && attempt.level === level;
   const openTest = () => {
     if (!isInterrupted) updateAppData((data) => startSkipTest(data, level, Math.random));
-    router.replace('/placement/attempt');
+    router.dismissTo('/placement/attempt');
   };
 
   return (
@@ -57,6 +58,7 @@ export function SkipTestIntroScreen() {
             “{CAN_DO_STATEMENTS[level]}”
           </Text>
         </View>
+        {attempt && !isInterrupted && <InterruptedAttemptRow attempt={attempt} />}
         <ListGroup>
           <ListRow
             icon="create"

@@ -28,7 +28,7 @@ export function LearningRows() {
         tone="amber"
         title="Daily goal"
         subtitle={`${xpGoal} XP a day`}
-        explanation="Earlier days stay as they are."
+        explanation="It applies from today. Earlier days stay as they are."
       >
         <ChoiceGroup
           label="Daily goal"

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
+import { createInitialData } from '@/state/initialData';
 import { loadAppData } from '@/state/storage';
 import { useAppData } from '@/state/store';
 import { unitLoaders } from '@content/generated/loaders';
@@ -107,6 +108,8 @@ describe('the device id', () => {
 
 test.each([
   ['/welcome', 'Start lesson'],
+  ['/setup', 'Start lesson'],
+  ['/restore', 'Start lesson'],
   ['/course', 'Grammar, unit 2'],
   ['/guide/7', 'Back'],
   ['/interlude/7', 'Back'],
@@ -123,3 +126,11 @@ test.each([
   await renderApp(learner, path);
   expect(screen.getByRole('button', { name: buttonName })).toBeOnTheScreen();
 });
+
+test.each(['/', '/lesson/1', '/settings'])(
+  'opening %s before onboarding shows Welcome',
+  async (path) => {
+    await renderApp(createInitialData('device1'), path);
+    expect(screen.getByRole('button', { name: 'Get started' })).toBeOnTheScreen();
+  }
+);

@@ -8,8 +8,10 @@ import { SystemThemeProvider } from '@/components/SystemThemeProvider';
 import { fontAssets } from '@/lib/fonts';
 import { useTheme } from '@/lib/theme';
 import { CelebrationOverlay } from '@/modules/motivation/ui/CelebrationOverlay';
+import { OnboardingGate } from '@/modules/onboarding/ui/OnboardingGate';
 
 import { LaunchProblemView } from './LaunchProblemView';
+import { NavigationTapGuard } from './NavigationTapGuard';
 import { useLaunch } from './useLaunch';
 
 void preventAutoHideAsync();
@@ -32,7 +34,13 @@ function AppNavigator() {
   };
   return (
     <ThemeProvider value={navigationTheme}>
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ route, children }) => (
+          <OnboardingGate routeName={route.name}>{children}</OnboardingGate>
+        )}
+      />
+      <NavigationTapGuard />
       <CelebrationOverlay />
     </ThemeProvider>
   );

@@ -1,4 +1,3 @@
-import { Redirect } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,7 +5,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/Icon';
 import { fontFamilies } from '@/lib/fonts';
 import { useTheme } from '@/lib/theme';
-import { useAppData } from '@/state/store';
 
 const TAB_BAR_HEIGHT = 58;
 const TABS = [
@@ -20,8 +18,6 @@ const TABS = [
 export function TabsLayout() {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
-  const hasOnboarded = useAppData((data) => data.device.hasOnboarded);
-  if (!hasOnboarded) return <Redirect href="/welcome" />;
   return (
     <Tabs
       screenOptions={{
