@@ -8,7 +8,8 @@ const PREVIEW_DIRECTORY = process.env.PREVIEW_DIRECTORY ?? 'dev/dist';
 export default defineConfig({
   outputDir: `test-results/${PREVIEW_PORT}`,
   fullyParallel: true,
-  workers: '75%',
+  // The tests mostly wait for animations, so three workers pay off even on two cores.
+  workers: 3,
   timeout: 120_000,
   expect: { timeout: 10_000 },
   reporter: 'list',
