@@ -5,10 +5,10 @@ import { toLocalDate } from '@/lib/dates';
 import { applyXpEvent } from '@/modules/motivation/logic/xp';
 import { putSetting } from '@/modules/settings/logic/settings';
 import { addStreak } from '@tests/support/addStreak';
+import { createRecordingNotifier } from '@tests/support/devTools';
 import { createLearner, NOW } from '@tests/support/learner';
 import { setTimeZone } from '@tests/support/timeZone';
 
-import { createRecordingNotifier } from '../../../../dev/adapters/recordingNotifier';
 import { stepClockTime } from '../logic/clockTime';
 import { planReminders, setReminderOn } from '../logic/planReminders';
 import { createReminderScheduler } from '../reminderScheduler';

@@ -11,11 +11,11 @@ import { completeOnboarding } from '@/modules/onboarding/logic/onboarding';
 import { getSettings, putSetting } from '@/modules/settings/logic/settings';
 import { createInitialData } from '@/state/initialData';
 import { appDataSchema, type AppData } from '@/state/schema';
+import { createFiveYearLearner } from '@tests/support/devTools';
 import { FakeRecordStore } from '@tests/support/fakeRecordStore';
 import { createLearner, NOW, playLessons, takeSkipTest } from '@tests/support/learner';
 
 import { PROFILE, SimulatedDevice } from './simulatedDevice';
-import { createFiveYearLearner } from '../../../../dev/fixtures/learners';
 import { countQueuedRecords, MAX_BATCH_SIZE } from '../logic/queue';
 import { endSession, isDifferentUser, startSession } from '../logic/session';
 
