@@ -1,7 +1,7 @@
 """Account operations, shared by the API and the website."""
 
 from email_validator import EmailNotValidError, validate_email
-from sqlalchemy import delete, select, update
+from sqlalchemy import Delete, Update, delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from app.core import limits
@@ -108,33 +108,29 @@ def start_password_reset(*, sessions: SessionFactory, email: str, client_host: s
     return find_user(sessions=sessions, email=email)
 
 
-def reset_password(*, sessions: SessionFactory, claims: TokenClaims, password: str) -> None:
-    """Set the password and revoke all tokens, including the reset token of `claims`."""
-    check_new_password(password)
-    statement = (
-        update(User)
-        .where(User.matches_token(claims.user_id, claims.token_version))
-        .values(password_hash=hash_password(password), token_version=User.token_version + 1)
-        .returning(User.email)
-    )
+def _write_token_user(
+    *, sessions: SessionFactory, claims: TokenClaims, statement: Update | Delete
+) -> str:
+    """Apply `statement` to the user of `claims` and notify their devices. Return their address."""
+    is_token_user = User.matches_token(claims.user_id, claims.token_version)
     with sessions.begin() as session:
-        email = session.scalar(statement)
+        email: str | None = session.scalar(statement.where(is_token_user).returning(User.email))
         if email is None:
             raise InvalidTokenError
         publish_change(session=session, user_id=claims.user_id)
+    return email
+
+
+def reset_password(*, sessions: SessionFactory, claims: TokenClaims, password: str) -> None:
+    """Set the password and revoke all tokens, including the reset token of `claims`."""
+    check_new_password(password)
+    statement = update(User).values(
+        password_hash=hash_password(password), token_version=User.token_version + 1
+    )
+    email = _write_token_user(sessions=sessions, claims=claims, statement=statement)
     throttle.clear_attempts(sessions=sessions, limit=throttle.LOGIN_PER_EMAIL, subject=email)
 
 
 def delete_user(*, sessions: SessionFactory, claims: TokenClaims) -> str:
     """Delete the user and, by cascade, their records. Return their e-mail address."""
-    statement = (
-        delete(User)
-        .where(User.matches_token(claims.user_id, claims.token_version))
-        .returning(User.email)
-    )
-    with sessions.begin() as session:
-        email = session.scalar(statement)
-        if email is None:
-            raise InvalidTokenError
-        publish_change(session=session, user_id=claims.user_id)
-    return email
+    return _write_token_user(sessions=sessions, claims=claims, statement=delete(User))
