@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-const TAP_GUARD_MS = 250;
+export const TAP_GUARD_MS = 250;
 
 /**
  * Returns true for 250 ms after mounting. A control that appears where another was just tapped

@@ -3,13 +3,12 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
 import { AdaptersContext, type Adapters } from '@/adapters/AdaptersContext';
+import { TAP_GUARD_MS } from '@/components/useTapGuard';
 import type { AppData } from '@/state/schema';
 
 import { createFakeAdapters, type FakeAdapters } from './fakeAdapters';
 import { NOW } from './learner';
 import { serializeAppData } from './memoryStore';
-
-const TAP_GUARD_MS = 250;
 
 export async function advanceTime(milliseconds: number): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(milliseconds));

@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Icon } from '@/components/Icon';
-import { Star } from '@/components/Star';
+import { StarRow } from '@/components/StarRow';
 import { Text } from '@/components/Text';
 import { formatCount } from '@/lib/format';
 import { fixedColors, solidColors } from '@/lib/theme';
@@ -20,25 +19,18 @@ export function TodayCard({ overview }: { overview: CardsOverview }) {
   const isDone = cardCount === 0;
   return (
     <Card style={styles.card}>
-      <View style={styles.row}>
-        <Star size={56} fill={isDone ? fixedColors.gold : solidColors.green.fill}>
-          <Icon
-            name={isDone ? 'checkmark' : 'albums'}
-            size={24}
-            color={isDone ? 'onGold' : 'white'}
-          />
-        </Star>
-        <View style={styles.text}>
-          <Text role="heading" variant="heading">
-            {isDone ? 'All done for today' : `${formatCount(cardCount, 'card')} for today`}
-          </Text>
-          <Text variant="secondary" color="secondary">
-            {isDone
-              ? describeNextCards(overview, today)
-              : 'Recall each word, then say how it went.'}
-          </Text>
-        </View>
-      </View>
+      <StarRow
+        icon={isDone ? 'checkmark' : 'albums'}
+        fill={isDone ? fixedColors.gold : solidColors.green.fill}
+        iconColor={isDone ? 'onGold' : 'white'}
+      >
+        <Text role="heading" variant="heading">
+          {isDone ? 'All done for today' : `${formatCount(cardCount, 'card')} for today`}
+        </Text>
+        <Text variant="secondary" color="secondary">
+          {isDone ? describeNextCards(overview, today) : 'Recall each word, then say how it went.'}
+        </Text>
+      </StarRow>
       {!isDone && <Button label="Study" onPress={() => router.navigate('/study')} />}
     </Card>
   );
@@ -46,6 +38,4 @@ export function TodayCard({ overview }: { overview: CardsOverview }) {
 
 const styles = StyleSheet.create({
   card: { gap: 14 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  text: { flex: 1 },
 });

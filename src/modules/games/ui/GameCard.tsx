@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
-import { Icon, type IconName } from '@/components/Icon';
-import { Star } from '@/components/Star';
+import type { IconName } from '@/components/Icon';
+import { StarRow } from '@/components/StarRow';
 import { Text } from '@/components/Text';
 import { solidColors, type Tone } from '@/lib/theme';
 
@@ -21,19 +21,14 @@ export function GameCard({ icon, tone, title, description, banner, children }: G
   return (
     <Card style={styles.card}>
       {banner && <View style={styles.banner}>{banner}</View>}
-      <View style={styles.row}>
-        <Star size={56} fill={solidColors[tone].fill}>
-          <Icon name={icon} size={24} color="white" />
-        </Star>
-        <View style={styles.text}>
-          <Text role="heading" variant="heading">
-            {title}
-          </Text>
-          <Text variant="secondary" color="secondary">
-            {description}
-          </Text>
-        </View>
-      </View>
+      <StarRow icon={icon} fill={solidColors[tone].fill}>
+        <Text role="heading" variant="heading">
+          {title}
+        </Text>
+        <Text variant="secondary" color="secondary">
+          {description}
+        </Text>
+      </StarRow>
       {children}
     </Card>
   );
@@ -50,6 +45,4 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: 15,
     borderTopRightRadius: 15,
   },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  text: { flex: 1 },
 });

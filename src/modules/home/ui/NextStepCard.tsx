@@ -1,11 +1,11 @@
 import { router, type Href } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Icon, type IconName } from '@/components/Icon';
-import { Star } from '@/components/Star';
+import type { IconName } from '@/components/Icon';
+import { StarRow } from '@/components/StarRow';
 import { Text } from '@/components/Text';
 import { levelColors, solidColors } from '@/lib/theme';
 import { getLesson, getUnit, type LessonOutline } from '@/modules/course/data/outline';
@@ -91,19 +91,14 @@ export function NextStepCard() {
   }
   return (
     <Card style={styles.card}>
-      <View style={styles.row}>
-        <Star size={56} fill={step.fill}>
-          <Icon name={step.icon} size={24} color="white" />
-        </Star>
-        <View style={styles.text}>
-          <Text variant="label" color="secondary">
-            {step.caption}
-          </Text>
-          <Text role="heading" variant="heading">
-            {step.title}
-          </Text>
-        </View>
-      </View>
+      <StarRow icon={step.icon} fill={step.fill}>
+        <Text variant="label" color="secondary">
+          {step.caption}
+        </Text>
+        <Text role="heading" variant="heading">
+          {step.title}
+        </Text>
+      </StarRow>
       <Button label={step.actionLabel} onPress={() => router.navigate(step.href)} hasTapGuard />
     </Card>
   );
@@ -111,6 +106,4 @@ export function NextStepCard() {
 
 const styles = StyleSheet.create({
   card: { gap: 14 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  text: { flex: 1 },
 });

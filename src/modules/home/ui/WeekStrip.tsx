@@ -6,21 +6,23 @@ import { Text } from '@/components/Text';
 import { listWeekDates, WEEKDAY_INITIALS } from '@/lib/dates';
 import { formatCount } from '@/lib/format';
 import { fixedColors } from '@/lib/theme';
-import { getDayTotals, isGoalMet } from '@/modules/motivation/logic/days';
+import { getDayTotals, isGoalMet, type DayLog } from '@/modules/motivation/logic/days';
 import { useAppData } from '@/state/store';
 import { useToday } from '@/state/today';
+
+function getDayStatus(log: DayLog): 'met' | 'studied' | 'empty' {
+  if (isGoalMet(log)) return 'met';
+  return log.xp > 0 ? 'studied' : 'empty';
+}
 
 /** This week's days, ticked where the goal was met and dotted where some XP was earned. */
 export function WeekStrip() {
   const today = useToday();
   const dates = listWeekDates(today);
-  const metFlags = useAppData(
-    useShallow((data) => dates.map((date) => isGoalMet(getDayTotals(data, date, today))))
+  const statuses = useAppData(
+    useShallow((data) => dates.map((date) => getDayStatus(getDayTotals(data, date, today))))
   );
-  const studiedFlags = useAppData(
-    useShallow((data) => dates.map((date) => getDayTotals(data, date, today).xp > 0))
-  );
-  const metDays = formatCount(metFlags.filter(Boolean).length, 'day');
+  const metDays = formatCount(statuses.filter((status) => status === 'met').length, 'day');
   return (
     <View
       accessible
@@ -37,11 +39,11 @@ export function WeekStrip() {
             style={[
               styles.dot,
               date === today && styles.todayDot,
-              metFlags[index] && styles.metDot,
+              statuses[index] === 'met' && styles.metDot,
             ]}
           >
-            {metFlags[index] && <Icon name="checkmark" size={14} color="ink" />}
-            {studiedFlags[index] && !metFlags[index] && <View style={styles.studiedMark} />}
+            {statuses[index] === 'met' && <Icon name="checkmark" size={14} color="ink" />}
+            {statuses[index] === 'studied' && <View style={styles.studiedMark} />}
           </View>
         </View>
       ))}

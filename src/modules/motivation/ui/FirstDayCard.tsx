@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Icon } from '@/components/Icon';
-import { Star } from '@/components/Star';
+import { StarRow } from '@/components/StarRow';
 import { Text } from '@/components/Text';
 import { fixedColors } from '@/lib/theme';
 import { findNextLesson, getCourseProgress } from '@/modules/course/logic/progress';
@@ -16,19 +15,14 @@ export function FirstDayCard({ data }: { data: AppData }) {
   const nextLesson = findNextLesson(getCourseProgress(data));
   return (
     <Card tone="amber" style={styles.card}>
-      <View style={styles.row}>
-        <Star size={56} fill={fixedColors.gold}>
-          <Icon name="flame" size={26} color="onGold" />
-        </Star>
-        <View style={styles.text}>
-          <Text role="heading" variant="strong">
-            Your streak starts today
-          </Text>
-          <Text variant="secondary" color="amber">
-            Earn {getSettings(data).xpGoal} XP to light the flame. It takes a few minutes.
-          </Text>
-        </View>
-      </View>
+      <StarRow icon="flame" fill={fixedColors.gold} iconColor="onGold">
+        <Text role="heading" variant="strong">
+          Your streak starts today
+        </Text>
+        <Text variant="secondary" color="amber">
+          Earn {getSettings(data).xpGoal} XP to light the flame. It takes a few minutes.
+        </Text>
+      </StarRow>
       <Button
         label="Start a lesson"
         onPress={() => router.navigate(nextLesson ? `/lesson/${nextLesson.id}` : '/course')}
@@ -39,6 +33,4 @@ export function FirstDayCard({ data }: { data: AppData }) {
 
 const styles = StyleSheet.create({
   card: { gap: 12 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  text: { flex: 1, gap: 2 },
 });
